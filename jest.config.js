@@ -1,0 +1,50 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
+};
+const roots = ['src', 'dev', 'scripts', 'test'].map((directory) => `<rootDir>/${directory}`);
+
+// These directories import nothing from React Native, so their tests run once, in plain Node.
+const nodeDirectories = ['src/domain', 'src/services/http', 'scripts', 'dev/upstream'];
+
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    moduleNameMapper,
+    resolver: 'react-native-worklets/jest/resolver',
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: nodeDirectories.map((directory) => `<rootDir>/${directory}/`),
+    transform: { '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots,
+      moduleNameMapper,
+      testMatch: nodeDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      setupFiles: ['<rootDir>/test/seedPropertyTests.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
