@@ -1,0 +1,27 @@
+import { normalizeAzimuth } from './angles';
+import type { GeoPosition } from './position';
+import { formatNumber } from '../formatNumber';
+import type { Units } from '../settings/settings';
+
+const KM_PER_MILE = 1.609344;
+const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+
+/** For example "69.65° N, 18.96° E". */
+export function formatPosition({ lat, lon }: GeoPosition): string {
+  const latText = `${Math.abs(lat).toFixed(2)}° ${lat < 0 ? 'S' : 'N'}`;
+  const lonText = `${Math.abs(lon).toFixed(2)}° ${lon < 0 ? 'W' : 'E'}`;
+  return `${latText}, ${lonText}`;
+}
+
+/** For example "1,240 km" or "771 mi". */
+export function formatDistance(distanceKm: number, units: Units): string {
+  return units === 'metric'
+    ? `${formatNumber(distanceKm)} km`
+    : `${formatNumber(distanceKm / KM_PER_MILE)} mi`;
+}
+
+/** The nearest of the 16 compass points, for example "NNE". */
+export function formatCompassPoint(azimuthDeg: number): string {
+  const sectorDeg = 360 / COMPASS_POINTS.length;
+  return COMPASS_POINTS[Math.floor(normalizeAzimuth(azimuthDeg + sectorDeg / 2) / sectorDeg)];
+}
