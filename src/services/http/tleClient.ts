@@ -1,0 +1,5 @@
+import type { SatelliteTle } from '@/domain/satellites/tle';
+
+export interface TleClient {
+  fetchTles(): Promise<SatelliteTle[]>;
+}
