@@ -1,0 +1,66 @@
+import { CGM_GRID } from './cgmGrid';
+import { convertFromDipoleFrame, convertToDipoleFrame, type CgmPosition } from './dipole';
+import { getMagneticEpoch } from './epoch';
+import { normalizeAzimuth } from '../geo/angles';
+import type { GeoPosition } from '../geo/position';
+import {
+  addVectors,
+  convertToGeoPosition,
+  convertToUnitVector,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+  type Vector,
+} from '../geo/vector';
+
+const { minLat, latStep, rowCount, lonStep, columnCount, offsetScale } = CGM_GRID;
+
+/** The damped iteration in `convertToCgmPosition` reaches 0.01° with these values. */
+const ITERATION_COUNT = 12;
+const DAMPING_FACTOR = 0.7;
+
+/** Bilinear in the grid. Equatorward of the grid, its first row is used. */
+function interpolateOffset({ cgmLat, cgmLon }: CgmPosition, offsets: number[]): Vector {
+  const rowOffset = Math.max(0, Math.abs(cgmLat) - minLat) / latStep;
+  const row = Math.min(Math.floor(rowOffset), rowCount - 2);
+  const rowFraction = rowOffset - row;
+  const columnOffset = normalizeAzimuth(cgmLon) / lonStep;
+  const column = Math.floor(columnOffset);
+  const columnFraction = columnOffset - column;
+
+  const rowLength = 3 * columnCount;
+  const rowStart = (cgmLat < 0 ? rowCount + row : row) * rowLength;
+  const west = rowStart + 3 * column;
+  const east = rowStart + 3 * ((column + 1) % columnCount);
+  const interpolateRow = (index: number) =>
+    offsets[west + index] * (1 - columnFraction) + offsets[east + index] * columnFraction;
+  const interpolateAxis = (axis: number) =>
+    (interpolateRow(axis) * (1 - rowFraction) + interpolateRow(axis + rowLength) * rowFraction) /
+    offsetScale;
+  return [interpolateAxis(0), interpolateAxis(1), interpolateAxis(2)];
+}
+
+/** The Earth-fixed unit vector of the point below a CGM position at 110 km. */
+export function convertCgmToUnitVector(cgmPosition: CgmPosition, epochYear: number): Vector {
+  const { axes, offsets } = getMagneticEpoch(epochYear);
+  return normalizeVector(
+    addVectors(convertFromDipoleFrame(cgmPosition, axes), interpolateOffset(cgmPosition, offsets)),
+  );
+}
+
+export function convertFromCgmPosition(cgmPosition: CgmPosition, epochYear: number): GeoPosition {
+  return convertToGeoPosition(convertCgmToUnitVector(cgmPosition, epochYear));
+}
+
+/** CGM coordinates at 110 km. Within 30° of the magnetic equator they are only approximate. */
+export function convertToCgmPosition(position: GeoPosition, epochYear: number): CgmPosition {
+  const { axes } = getMagneticEpoch(epochYear);
+  const target = convertToUnitVector(position);
+  let estimate = target;
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    const reached = convertCgmToUnitVector(convertToDipoleFrame(estimate, axes), epochYear);
+    const correction = scaleVector(subtractVectors(target, reached), DAMPING_FACTOR);
+    estimate = normalizeVector(addVectors(estimate, correction));
+  }
+  return convertToDipoleFrame(estimate, axes);
+}
