@@ -1,0 +1,12 @@
+//! Storm alerts: which device is told what, and the at-most-once fan-out.
+
+mod batch;
+mod circuit_breaker;
+mod darkness;
+mod dispatcher;
+mod message;
+mod rule;
+
+pub use self::dispatcher::{AlertDispatcher, BATCH_SIZE, MAX_CONCURRENT_PUSHES};
+pub use self::message::compose_message;
+pub use self::rule::{Decision, DueBin, StormAlert, evaluate_forecast};

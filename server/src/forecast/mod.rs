@@ -1,0 +1,44 @@
+//! The Kp forecast from NOAA's Space Weather Prediction Center.
+
+mod kp_product;
+mod outlook;
+mod poller;
+
+use chrono::{DateTime, TimeDelta, Utc};
+
+pub use self::kp_product::parse_kp_forecast;
+pub use self::outlook::parse_outlook;
+pub use self::poller::ForecastPoller;
+
+const BIN_DURATION: TimeDelta = TimeDelta::hours(3);
+
+/// The planetary K index of one three-hour interval.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct KpBin {
+    pub start: DateTime<Utc>,
+    pub kp: f64,
+}
+
+impl KpBin {
+    /// Returns `None` when `kp` is NaN or outside 0 to 9: such a value is missing, never 0.
+    fn from_reported_kp(start: DateTime<Utc>, kp: f64) -> Option<Self> {
+        (0.0..=9.0).contains(&kp).then_some(Self { start, kp })
+    }
+
+    pub fn end(&self) -> DateTime<Utc> {
+        self.start + BIN_DURATION
+    }
+
+    /// The level on NOAA's G scale, or 0 below G1. Kp comes in thirds, and G1 to G4 each start one
+    /// third below their integer: G1 at 5− (4.67).
+    pub fn storm_level(&self) -> u8 {
+        match (self.kp * 3.0).round() as u8 {
+            ..=13 => 0,
+            14..=16 => 1,
+            17..=19 => 2,
+            20..=22 => 3,
+            23..=26 => 4,
+            27.. => 5,
+        }
+    }
+}
