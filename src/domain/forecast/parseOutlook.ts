@@ -48,7 +48,11 @@ export function parseOutlook(responseText: string, fetchedAt: number): ParsedOut
 
 function parseIssueTime(text: string): number {
   const fields = /^:?Issued:\s+(\d{4})\s+(\w{3})\s+(\d\d?)\s+(\d{4})\s+UTC/m.exec(text) ?? [];
-  const issueTime = moment.utc(fields.slice(1).join(' '), 'YYYY MMM D HHmm');
+  const issueTime = moment.utc(
+    fields.slice(1).join(' '),
+    ['YYYY MMM DD HHmm', 'YYYY MMM D HHmm'],
+    true,
+  );
   if (!issueTime.isValid()) throw new Error('The outlook response has no valid "Issued" line');
   return issueTime.valueOf();
 }
