@@ -5,7 +5,13 @@ const moduleNameMapper = {
 const roots = ['src', 'dev', 'scripts', 'test'].map((directory) => `<rootDir>/${directory}`);
 
 // These directories import nothing from React Native, so their tests run once, in plain Node.
-const nodeDirectories = ['src/domain', 'src/services/http', 'scripts', 'dev/upstream'];
+const nodeDirectories = [
+  'src/domain',
+  'src/services/http',
+  'scripts',
+  'dev/upstream',
+  'dev/commands',
+];
 
 const untranspiledPackages = [
   '(jest-)?react-native',
@@ -17,6 +23,7 @@ const untranspiledPackages = [
   'immer',
   'react-redux',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!${untranspiledPackages.join('|')})`];
 
 function createPlatformProject(platform) {
   return {
@@ -28,7 +35,7 @@ function createPlatformProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     testPathIgnorePatterns: nodeDirectories.map((directory) => `<rootDir>/${directory}/`),
     transform: { '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js' },
-    transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
+    transformIgnorePatterns,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
   };
@@ -42,6 +49,7 @@ module.exports = {
       roots,
       moduleNameMapper,
       testMatch: nodeDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      transformIgnorePatterns,
       setupFiles: ['<rootDir>/test/seedPropertyTests.ts'],
     },
     createPlatformProject('ios'),
