@@ -61,7 +61,7 @@ export class FakePushGateway implements PushGateway {
   private async simulateRequest(): Promise<void> {
     const { mode } = this;
     if (mode === 'normal') return;
-    if (mode === 'refusing') throw new PushGatewayError('refused', 'provider_unavailable');
+    if (mode === 'refusing') throw new PushGatewayError('refused', 'pushProviderDisabled');
     if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, REQUEST_TIMEOUT_MS));
     throw new PushGatewayError('unreachable');
   }

@@ -5,11 +5,11 @@ import { SECOND_MS } from '@/domain/time/duration';
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** The largest expected response, the satellite elements, is under 100 KB. */
-export const MAX_RESPONSE_BYTES = 1024 * 1024;
+const MAX_RESPONSE_BYTES = 1024 * 1024;
 
-type Request = Pick<
+type RequestOptions = Pick<
   AxiosRequestConfig<unknown>,
-  'baseURL' | 'url' | 'method' | 'params' | 'headers' | 'data'
+  'baseURL' | 'url' | 'method' | 'params' | 'headers' | 'data' | 'validateStatus'
 >;
 
 /**
@@ -20,7 +20,7 @@ type Request = Pick<
  * iOS `timeout` restarts with each received packet, and XHR ignores `maxContentLength`.
  */
 export async function sendRequest(
-  request: Request,
+  request: RequestOptions,
   signal?: AbortSignal,
 ): Promise<AxiosResponse<string>> {
   const controller = new AbortController();
