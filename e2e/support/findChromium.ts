@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The path in CHROMIUM_PATH, or else that of the first Chromium on PATH. */
+export function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('The browser tests need Chromium. Put it on PATH or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}
