@@ -2,10 +2,11 @@
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
+import { PLANETS } from '@/domain/astronomy/celestialBody';
+
 import { createDayImage, createLightsAndWaterImage } from './earthImages';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/textures');
-const PLANETS = ['mercury', 'venus', 'mars', 'jupiter', 'saturn', 'uranus', 'neptune'];
 const MILKY_WAY_WIDTH = 2048;
 
 async function writeJpeg(
