@@ -34,10 +34,10 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: ['**/*.test.ts?(x)'],
     testPathIgnorePatterns: nodeDirectories.map((directory) => `<rootDir>/${directory}/`),
-    transform: { '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: { '\\.bin$': '<rootDir>/test/filePathTransformer.js' },
     transformIgnorePatterns,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }
 

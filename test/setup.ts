@@ -1,0 +1,28 @@
+import { setUpTests } from 'react-native-reanimated';
+
+import './seedPropertyTests';
+
+setUpTests();
+
+// With motion reduced no animation repeats, so advancing the fake timers by hours stays fast.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// A test that needs frames gives the view a context with `attachGlContext`.
+jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
+
+// FlashList renders only the rows that fit its measured size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
