@@ -1,0 +1,78 @@
+import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
+// The package's index installs a fake `document` and adds over 2 MB to the app.
+import Renderer from 'expo-three/build/Renderer';
+import { useEffect, useState } from 'react';
+import { type LayoutChangeEvent, PixelRatio, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { useIsScreenVisible } from '@/components/useIsScreenVisible';
+import { useTheme } from '@/theme/ThemeContext';
+
+import type { SceneHost } from './SceneHost';
+import type { Viewport } from './types';
+
+interface SceneCanvasProps<Input> {
+  host: SceneHost<Input>;
+  /** Memoize it: the view is updated whenever its identity changes. */
+  input: Input;
+  /** The spoken summary of the picture. */
+  summary: string;
+}
+
+/** Fills its parent with the host's view, and draws only while the screen is visible. */
+export function SceneCanvas<Input>(props: SceneCanvasProps<Input>) {
+  return (
+    <ErrorBoundary title="The 3D view could not be drawn">
+      <GlCanvas {...props} />
+    </ErrorBoundary>
+  );
+}
+
+function GlCanvas<Input>({ host, input, summary }: SceneCanvasProps<Input>) {
+  const { isNightVision } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const isVisible = useIsScreenVisible();
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [renderError, setRenderError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    if (viewport)
+      host.setProps({ input, viewport, appearance: { isNightVision, isMotionReduced } });
+  }, [host, input, viewport, isNightVision, isMotionReduced]);
+  useEffect(() => host.setRunning(isVisible), [host, isVisible]);
+  useEffect(() => () => host.detachSurface(), [host]);
+
+  // An error boundary sees only errors that are thrown during a React render.
+  if (renderError) throw renderError;
+  const reportError = (cause: unknown) =>
+    setRenderError(new Error(`Scene rendering failed: ${String(cause)}`, { cause }));
+
+  const attachContext = (gl: ExpoWebGLRenderingContext) => {
+    try {
+      const renderer = new Renderer({ gl });
+      // The native view is not opaque, and three would clear it with alpha 0.
+      renderer.setClearAlpha(1);
+      host.attachSurface({ renderer, presentFrame: () => gl.endFrameEXP() }, reportError);
+    } catch (error) {
+      reportError(error);
+    }
+  };
+
+  // gl.drawingBufferWidth is fixed when the context is created, so the size comes from the layout.
+  const updateViewport = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const { width, height } = layout;
+    if (width > 0 && height > 0) setViewport({ width, height, pixelRatio: PixelRatio.get() });
+  };
+
+  return (
+    <GLView
+      accessible
+      role="img"
+      aria-label={summary}
+      style={StyleSheet.absoluteFill}
+      onContextCreate={attachContext}
+      onLayout={updateViewport}
+    />
+  );
+}
