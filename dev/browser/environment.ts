@@ -1,0 +1,35 @@
+
+import { systemClock } from '@/services/clock';
+import { deviceHaptics } from '@/services/haptics';
+import { deviceStorage } from '@/services/keyValueStorage';
+import { deviceLocale } from '@/services/locale';
+import { deviceLocator } from '@/services/locator';
+import { randomUUID } from 'expo-crypto';
+
+import { browserAssetReader } from './assetReader';
+import { browserLinks } from './links';
+import { version } from '../../package.json';
+import type { DevEnvironment } from '../environment';
+import { DEV_PORTS } from '../ports';
+
+const upstreamUrl = `http://${window.location.hostname}:${DEV_PORTS.upstream}`;
+
+export const environment: DevEnvironment = {
+  deviceServices: {
+    appVersion: version,
+    assetReader: browserAssetReader,
+    clock: systemClock,
+    createUuid: randomUUID,
+    haptics: deviceHaptics,
+    links: browserLinks,
+    locale: deviceLocale,
+    locator: deviceLocator,
+    storage: deviceStorage,
+  },
+  nativeViews: {
+    MapPicker: null,
+  },
+  upstreamUrl,
+  // The upstream forwards this path to the server and adds the CORS headers that a browser needs.
+  serverUrl: `${upstreamUrl}/server`,
+};

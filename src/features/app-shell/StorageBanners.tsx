@@ -1,0 +1,41 @@
+import { Banner } from '@/components/Banner';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { STORED_DOCUMENTS, type StoredDocument } from '@/state/persistence/documents';
+import { resumeSaving, saveDocument } from '@/state/persistence/saveDocuments';
+import { type ReadFault, selectFailedWriteKeys, selectReadFaults } from '@/state/storageFaults';
+
+const READ_FAULT_CAUSES: Record<ReadFault, string> = {
+  unreadable: 'could not be read',
+  newerVersion: 'came from a newer version of Ovalis',
+};
+
+/** One banner for each stored document that cannot be read or written. */
+export function StorageBanners() {
+  return STORED_DOCUMENTS.map((document) => (
+    <StorageBanner key={document.key} document={document} />
+  ));
+}
+
+function StorageBanner({ document }: { document: StoredDocument }) {
+  const dispatch = useAppDispatch();
+  const readFault = useAppSelector(selectReadFaults)[document.key];
+  const hasWriteFailed = useAppSelector(selectFailedWriteKeys).includes(document.key);
+
+  if (readFault) {
+    return (
+      <Banner
+        message={`Your saved ${document.label} ${READ_FAULT_CAUSES[readFault]}, so changes are not being saved. Starting afresh keeps a copy of the old data.`}
+        action={{ label: 'Start afresh', onPress: () => void dispatch(resumeSaving(document)) }}
+      />
+    );
+  }
+  if (hasWriteFailed) {
+    return (
+      <Banner
+        message={`Changes to your ${document.label} are not saved yet. Free some space on your phone.`}
+        action={{ label: 'Retry', onPress: () => void dispatch(saveDocument(document)) }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
+import { advanceTime, openTab, renderApp, setAppState } from '@test/renderApp';
+
+test('the forecast refreshes every 15 minutes while the app is active', async () => {
+  const { forecastClient } = await renderApp();
+  await advanceTime(31 * MINUTE_MS);
+  expect(forecastClient.fetchKpForecast).toHaveBeenCalledTimes(3);
+});
+
+test('nothing is fetched in the background', async () => {
+  const { forecastClient } = await renderApp();
+  await setAppState('background');
+  await advanceTime(DAY_MS);
+  expect(forecastClient.fetchKpForecast).toHaveBeenCalledTimes(1);
+});
+
+test('the forecast refreshes on return to the foreground', async () => {
+  const { forecastClient } = await renderApp();
+  await setAppState('background');
+  await setAppState('active');
+  expect(forecastClient.fetchKpForecast).toHaveBeenCalledTimes(2);
+});
+
+test('times follow a change of the device time zone', async () => {
+  const { locale } = await renderApp();
+  await openTab('Forecast');
+  locale.getTimeZone.mockReturnValue('America/Anchorage');
+  await advanceTime(MINUTE_MS);
+  expect(screen.getByText('Updated 09:00')).toBeOnTheScreen();
+});
