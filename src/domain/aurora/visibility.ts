@@ -53,8 +53,18 @@ export function getHemisphereOval(oval: Oval, observer: Vector): HemisphereOval 
 
 /** The index of the unit vector in `points` that is nearest to `target`. */
 export function findNearestIndex(points: readonly Vector[], target: Vector): number {
-  const cosines = points.map((point) => getDotProduct(point, target));
-  return cosines.indexOf(Math.max(...cosines));
+  const [x, y, z] = target;
+  let nearestIndex = 0;
+  let maxCosine = -Infinity;
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const cosine = point[0] * x + point[1] * y + point[2] * z;
+    if (cosine > maxCosine) {
+      maxCosine = cosine;
+      nearestIndex = index;
+    }
+  }
+  return nearestIndex;
 }
 
 function findNearestEdgePoint(oval: Oval, observer: Vector): Vector {

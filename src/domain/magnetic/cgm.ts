@@ -1,12 +1,13 @@
 import { CGM_GRID } from './cgmGrid';
 import { convertFromDipoleFrame, convertToDipoleFrame, type CgmPosition } from './dipole';
 import { getMagneticEpoch } from './epoch';
-import { normalizeAzimuth } from '../geo/angles';
+import { normalizeAzimuth, toRadians } from '../geo/angles';
 import type { GeoPosition } from '../geo/position';
 import {
   addVectors,
   convertToGeoPosition,
   convertToUnitVector,
+  getVectorLength,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -15,9 +16,10 @@ import {
 
 const { minLat, latStep, rowCount, lonStep, columnCount, offsetScale } = CGM_GRID;
 
-/** The damped iteration in `convertToCgmPosition` reaches 0.01° with these values. */
-const ITERATION_COUNT = 12;
+// Parameters of the damped iteration in `convertToCgmPosition`.
+const MAX_ITERATION_COUNT = 12;
 const DAMPING_FACTOR = 0.7;
+const TOLERANCE_RAD = toRadians(0.01);
 
 /** Bilinear in the grid. Equatorward of the grid, its first row is used. */
 function interpolateOffset({ cgmLat, cgmLon }: CgmPosition, offsets: number[]): Vector {
@@ -32,11 +34,13 @@ function interpolateOffset({ cgmLat, cgmLon }: CgmPosition, offsets: number[]): 
   const rowStart = (cgmLat < 0 ? rowCount + row : row) * rowLength;
   const west = rowStart + 3 * column;
   const east = rowStart + 3 * ((column + 1) % columnCount);
-  const interpolateRow = (index: number) =>
-    offsets[west + index] * (1 - columnFraction) + offsets[east + index] * columnFraction;
-  const interpolateAxis = (axis: number) =>
-    (interpolateRow(axis) * (1 - rowFraction) + interpolateRow(axis + rowLength) * rowFraction) /
-    offsetScale;
+  const interpolateAxis = (axis: number) => {
+    const westValue =
+      offsets[west + axis] * (1 - rowFraction) + offsets[west + axis + rowLength] * rowFraction;
+    const eastValue =
+      offsets[east + axis] * (1 - rowFraction) + offsets[east + axis + rowLength] * rowFraction;
+    return (westValue + (eastValue - westValue) * columnFraction) / offsetScale;
+  };
   return [interpolateAxis(0), interpolateAxis(1), interpolateAxis(2)];
 }
 
@@ -57,10 +61,11 @@ export function convertToCgmPosition(position: GeoPosition, epochYear: number): 
   const { axes } = getMagneticEpoch(epochYear);
   const target = convertToUnitVector(position);
   let estimate = target;
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const reached = convertCgmToUnitVector(convertToDipoleFrame(estimate, axes), epochYear);
-    const correction = scaleVector(subtractVectors(target, reached), DAMPING_FACTOR);
-    estimate = normalizeVector(addVectors(estimate, correction));
+    const error = subtractVectors(target, reached);
+    estimate = addVectors(estimate, scaleVector(error, DAMPING_FACTOR));
+    if (getVectorLength(error) < TOLERANCE_RAD) break;
   }
   return convertToDipoleFrame(estimate, axes);
 }

@@ -26,5 +26,5 @@ export const hardyModel: FluxModel = {
   getUpperWeight: (kp, lowerKp, upperKp) => Math.min(1, (kp - lowerKp) / (upperKp - lowerKp)),
 
   convertToFlux: (profile) =>
-    profile.map((logIntensity) => FLUX_PER_INTENSITY * 10 ** logIntensity),
+    profile.map((logIntensity) => FLUX_PER_INTENSITY * Math.exp(Math.LN10 * logIntensity)),
 };
