@@ -1,0 +1,125 @@
+import { CHANCE_LABELS } from './instantText';
+import type { ForecastGap, NightForecast, NightStep } from './types';
+import {
+  formatLookDirection,
+  formatLookSentence,
+  formatMoonSentence,
+  formatWindowTimes,
+} from './windowText';
+import { DAY_MS, HOUR_MS } from '../time/duration';
+import type { TimeFormatter } from '../time/timeFormatter';
+
+const MAX_UNAMBIGUOUS_LEAD_MS = 18 * HOUR_MS;
+
+export interface NightText {
+  /** "Tonight" or "Friday night" */
+  name: string;
+  /** The best chance of the night, for a badge with `CHANCE_LABELS`. */
+  chance: NightStep['chance'];
+  /** "Go out 21:00–00:00" */
+  headline: string;
+  /** "Look overhead. The Moon sets at 23:40. Clouds are not included." */
+  detail: string;
+  /** One line for a list row: "Fair chance 23:00–01:00 · look north" */
+  summary: string;
+}
+
+/** Times are in the zone of `formatter`. Naming that zone is left to the caller. */
+export function formatNight(night: NightForecast, formatter: TimeFormatter): NightText {
+  const precedingNoonMs = night.solarMidnightMs - DAY_MS / 2;
+  return {
+    name: night.isTonight ? 'Tonight' : `${formatter.formatWeekday(precedingNoonMs)} night`,
+    ...formatOutcome(night, formatter),
+  };
+}
+
+function formatOutcome(night: NightForecast, formatter: TimeFormatter): Omit<NightText, 'name'> {
+  const { outcome, forecastGaps, isTonight } = night;
+  const nightSuffix = isTonight ? ' tonight' : '';
+  const gapTexts = forecastGaps.map((gap) => formatForecastGap(gap, formatter));
+  const gapSentences = gapTexts.map((text) => `${text}.`);
+
+  switch (outcome.kind) {
+    case 'window': {
+      const { window } = outcome;
+      const timesText =
+        formatDayPrefix(night, window.startMs, formatter) + formatWindowTimes(window, formatter);
+      return {
+        chance: window.chance,
+        headline: `${window.chance === 'low' ? 'Try a camera' : 'Go out'} ${timesText}`,
+        detail: [
+          formatLookSentence(window),
+          formatMoonSentence(window.moonlight, formatter),
+          ...gapSentences,
+          'Clouds are not included.',
+        ].join(' '),
+        summary: joinPhrases(
+          `${CHANCE_LABELS[window.chance]} ${timesText}`,
+          window.direction.isOverhead ? null : `look ${formatLookDirection(window.direction)}`,
+        ),
+      };
+    }
+    case 'noDarkness':
+      return {
+        chance: 'none',
+        headline: `Too bright${nightSuffix}`,
+        detail: 'The sky does not get dark enough to see the aurora.',
+        summary: joinPhrases(`Too bright${nightSuffix}`, 'no darkness'),
+      };
+    case 'lowActivity':
+      return {
+        chance: 'none',
+        headline: `Unlikely${nightSuffix}`,
+        detail: formatRequiredKpSentence(outcome.requiredKp),
+        summary: joinPhrases(
+          `Unlikely${nightSuffix}`,
+          outcome.requiredKp === null ? 'oval too far away' : `needs Kp ${outcome.requiredKp}`,
+        ),
+      };
+    case 'unknown':
+      return {
+        chance: 'unknown',
+        headline: gapTexts[0],
+        detail: [
+          ...gapSentences.slice(1),
+          ...(isWholeNight(forecastGaps[0]) ? [] : ['Unlikely in the hours that are forecast.']),
+          formatRequiredKpSentence(outcome.requiredKp),
+        ].join(' '),
+        summary: gapTexts[0],
+      };
+  }
+}
+
+/** In 24 hours of darkness, a clock time late in the night would otherwise read as just past. */
+function formatDayPrefix(
+  { isTonight, steps }: NightForecast,
+  timeMs: number,
+  formatter: TimeFormatter,
+): string {
+  const startMs = steps[0].timeMs;
+  const isNextDay = formatter.formatDate(timeMs) !== formatter.formatDate(startMs);
+  return isTonight && isNextDay && timeMs - startMs > MAX_UNAMBIGUOUS_LEAD_MS ? 'tomorrow ' : '';
+}
+
+function joinPhrases(first: string, second: string | null): string {
+  return second === null ? first : `${first} · ${second}`;
+}
+
+function formatRequiredKpSentence(requiredKp: number | null): string {
+  if (requiredKp === null) return 'The oval stays too far away for a fair chance, even at Kp 9.';
+  if (requiredKp === 0) return 'Even a quiet night gives a fair chance here.';
+  return `A fair chance here needs Kp ${requiredKp}.`;
+}
+
+function isWholeNight({ startMs, endMs }: ForecastGap): boolean {
+  return startMs === null && endMs === null;
+}
+
+function formatForecastGap({ startMs, endMs }: ForecastGap, formatter: TimeFormatter): string {
+  if (startMs === null) {
+    return endMs === null ? 'No forecast yet' : `No forecast before ${formatter.formatTime(endMs)}`;
+  }
+  return endMs === null
+    ? `No forecast after ${formatter.formatTime(startMs)}`
+    : `No forecast for ${formatter.formatTimeRange(startMs, endMs)}`;
+}

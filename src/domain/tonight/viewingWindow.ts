@@ -1,0 +1,90 @@
+import { AURORA_CHANCES, type AuroraEstimate, type ViewingConditions } from './chance';
+import { getNextStepTime } from './nightTimes';
+import type { AuroraStrength, LookDirection, Moonlight, ViewingWindow } from './types';
+import { convertToHorizontalPosition } from '../astronomy/frames';
+import { getMoonIlluminatedFraction } from '../astronomy/moon';
+import { findRiseSetEvents, isAboveHorizon } from '../astronomy/riseSet';
+import { AURORA_ALTITUDE_KM } from '../aurora/oval';
+import { getLineOfSight } from '../aurora/skyProjection';
+import { getLocalAxes } from '../geo/greatCircle';
+import type { GeoPosition } from '../geo/position';
+import { convertCgmToUnitVector } from '../magnetic/cgm';
+import { getEpochYear } from '../magnetic/epoch';
+import { MINUTE_MS } from '../time/duration';
+
+const HALF_WINDOW_MS = 90 * MINUTE_MS;
+const MIN_MODERATE_FLUX = 2;
+const MIN_STRONG_FLUX = 5;
+const MAX_OVERHEAD_OFFSET_DEG = 2;
+
+/** A dark step with a known Kp. */
+export interface EstimatedStep {
+  conditions: ViewingConditions;
+  estimate: AuroraEstimate;
+}
+
+/** The best hours among `steps`, which are in time order. Null when no step has a chance. */
+export function findViewingWindow(
+  position: GeoPosition,
+  steps: readonly EstimatedStep[],
+  nowMs: number,
+): ViewingWindow | null {
+  if (steps.length === 0) return null;
+  const peak = steps.reduce((best, step) =>
+    isBetterEstimate(step.estimate, best.estimate) ? step : best,
+  );
+  const { chance, flux } = peak.estimate;
+  if (chance === 'none') return null;
+
+  const peakMs = peak.conditions.timeMs;
+  const timesMs = steps
+    .filter(({ estimate }) => estimate.chance !== 'none')
+    .map(({ conditions }) => conditions.timeMs)
+    .filter((timeMs) => Math.abs(timeMs - peakMs) <= HALF_WINDOW_MS);
+  const startMs = timesMs[0];
+  // A window of one step lasts until the next, so that it has a duration.
+  const endMs = Math.max(...timesMs, getNextStepTime(startMs));
+  return {
+    startMs,
+    endMs,
+    isInProgress: startMs === nowMs,
+    peakMs,
+    chance,
+    strength: classifyStrength(flux),
+    direction: getLookDirection(position, peak),
+    moonlight: getMoonlight(position, startMs, endMs),
+  };
+}
+
+function isBetterEstimate(candidate: AuroraEstimate, best: AuroraEstimate): boolean {
+  if (candidate.chance === best.chance) return candidate.flux > best.flux;
+  return AURORA_CHANCES.indexOf(candidate.chance) > AURORA_CHANCES.indexOf(best.chance);
+}
+
+function classifyStrength(flux: number): AuroraStrength {
+  if (flux >= MIN_STRONG_FLUX) return 'strong';
+  return flux >= MIN_MODERATE_FLUX ? 'moderate' : 'faint';
+}
+
+function getLookDirection(
+  position: GeoPosition,
+  { conditions, estimate }: EstimatedStep,
+): LookDirection {
+  const { cgmLat, cgmLon } = conditions.cgmPosition;
+  const peakCgmLat = Math.sign(cgmLat) * estimate.peakLat;
+  const groundPoint = convertCgmToUnitVector(
+    { cgmLat: peakCgmLat, cgmLon },
+    getEpochYear(conditions.timeMs),
+  );
+  const axes = getLocalAxes(position);
+  return {
+    ...convertToHorizontalPosition(getLineOfSight(groundPoint, AURORA_ALTITUDE_KM, axes), axes),
+    isOverhead: Math.abs(peakCgmLat - cgmLat) <= MAX_OVERHEAD_OFFSET_DEG,
+  };
+}
+
+function getMoonlight(position: GeoPosition, startMs: number, endMs: number): Moonlight | null {
+  const events = findRiseSetEvents('moon', position, startMs, endMs);
+  if (events.length === 0 && !isAboveHorizon('moon', position, startMs)) return null;
+  return { events, illuminatedFraction: getMoonIlluminatedFraction(startMs) };
+}

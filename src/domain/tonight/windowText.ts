@@ -1,0 +1,53 @@
+import type { AuroraStrength, LookDirection, Moonlight, ViewingWindow } from './types';
+import type { TimeFormatter } from '../time/timeFormatter';
+
+/** Four points are enough, because an auroral arc spans half the horizon. */
+const DIRECTION_NAMES = ['north', 'east', 'south', 'west'];
+const MAX_LOW_ELEVATION_DEG = 15;
+
+const MAX_THIN_MOON_FRACTION = 0.25;
+const MIN_BRIGHT_MOON_FRACTION = 0.7;
+
+const STRENGTH_SUFFIXES: Record<AuroraStrength, string> = {
+  faint: ' for a faint glow',
+  moderate: '',
+  strong: ' for a strong display',
+};
+
+/** "21:00–00:00" or "now until 00:00". */
+export function formatWindowTimes(
+  { startMs, endMs, isInProgress }: ViewingWindow,
+  formatter: TimeFormatter,
+): string {
+  return isInProgress
+    ? `now until ${formatter.formatTime(endMs)}`
+    : formatter.formatTimeRange(startMs, endMs);
+}
+
+/** "overhead" or, for example, "north". */
+export function formatLookDirection({ isOverhead, azimuthDeg }: LookDirection): string {
+  return isOverhead ? 'overhead' : DIRECTION_NAMES[Math.round(azimuthDeg / 90) % 4];
+}
+
+/** For example "Look low in the north for a faint glow." */
+export function formatLookSentence({ chance, direction, strength }: ViewingWindow): string {
+  const isLow = direction.elevationDeg < MAX_LOW_ELEVATION_DEG;
+  const directionText = `${isLow ? 'low in the ' : ''}${formatLookDirection(direction)}`;
+  return chance === 'low'
+    ? `Look ${directionText}: a camera may catch it.`
+    : `Look ${directionText}${STRENGTH_SUFFIXES[strength]}.`;
+}
+
+/** For example "A bright Moon sets at 23:40." */
+export function formatMoonSentence(moonlight: Moonlight | null, formatter: TimeFormatter): string {
+  if (!moonlight) return 'The Moon is down.';
+  const eventsText = moonlight.events
+    .map(({ kind, timeMs }) => `${kind}s at ${formatter.formatTime(timeMs)}`)
+    .join(' and ');
+  return `${formatMoonSubject(moonlight.illuminatedFraction)} ${eventsText || 'is up'}.`;
+}
+
+function formatMoonSubject(illuminatedFraction: number): string {
+  if (illuminatedFraction <= MAX_THIN_MOON_FRACTION) return 'A thin Moon';
+  return illuminatedFraction >= MIN_BRIGHT_MOON_FRACTION ? 'A bright Moon' : 'The Moon';
+}
