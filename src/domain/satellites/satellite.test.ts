@@ -51,3 +51,8 @@ test('accepts an Alpha-5 catalogue number', () => {
   );
   expect(satellites).toMatchObject([{ noradId: 100001 }]);
 });
+
+test('hides a satellite whose drag term makes the orbit diverge', () => {
+  const tle = { ...ISS_TLE, line1: ISS_TLE.line1.replace(' 18200-3', '-30000-0') };
+  expect(createSatellites([tle], ISS_TLE.epochUtc + 8 * DAY_MS)).toEqual([]);
+});

@@ -35,8 +35,8 @@ function createSatellite({ noradId, name, line1, line2 }: SatelliteTle): Satelli
 export function propagateSatellite({ record, epochMs, maxRadiusKm }: Satellite, timeMs: number) {
   const state = sgp4(record, (timeMs - epochMs) / MINUTE_MS);
   if (!state) return null;
-  // SGP4 reports no error for malformed elements, which give NaN, nor well after a re-entry, when
-  // its drag polynomial diverges.
+  // SGP4 reports no error for malformed elements, which give NaN, nor when an extreme drag term
+  // makes the orbit diverge.
   const { x, y, z } = state.position;
   return Math.hypot(x, y, z) <= maxRadiusKm ? state : null;
 }
