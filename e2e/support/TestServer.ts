@@ -18,6 +18,7 @@ export class TestServer {
       ...prepareServerEnvironment({ ports: TEST_PORTS, dataDirectory }),
       CARGO_TERM_QUIET: 'true',
       OVALIS_LOG_LEVEL: 'error',
+      OVALIS_POLL_INTERVAL_SECONDS: '1',
     };
   }
 

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+/** The products have under 100 rows. Validating a huge array would block the UI for seconds. */
+const MAX_ROW_COUNT = 1000;
+
+const rowsSchema = z.array(z.unknown()).max(MAX_ROW_COUNT);
 const tableSchema = z.tuple([z.array(z.string())], z.array(z.unknown()));
 
 /** A NOAA time tag, as epoch milliseconds. It is UTC whether or not it ends in "Z". */
@@ -30,8 +34,9 @@ export function parseNoaaRows<Row>(responseText: string, rowSchema: z.ZodType<Ro
       .replace(/-?\b(NaN|Infinity)\b/g, 'null')
       .trim(),
   );
-  const table = tableSchema.safeParse(json);
-  return z.array(rowSchema).parse(table.success ? convertTableToObjects(table.data) : json);
+  const rows = rowsSchema.parse(json);
+  const table = tableSchema.safeParse(rows);
+  return z.array(rowSchema).parse(table.success ? convertTableToObjects(table.data) : rows);
 }
 
 function convertTableToObjects([header, ...rows]: z.infer<typeof tableSchema>) {

@@ -83,6 +83,7 @@ describe('parseKpForecast', () => {
     ['a JSON error object', '{"error":"not found"}'],
     ['the tail of the previous file after the JSON', `${RESPONSE}"noaa_scale":null}]`],
     ['another Kp product', '[{"time_tag":"2027-01-10T18:00:00","Kp":2.33,"a_running":9}]'],
+    ['over 1,000 rows', JSON.stringify(Array(1001).fill(createRow()))],
     ['rows that all lack a Kp', JSON.stringify([createRow({ kp: null })])],
     [
       'a date that does not exist',
