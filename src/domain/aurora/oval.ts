@@ -36,20 +36,20 @@ export interface Oval extends OvalParameters {
 
 export function computeOval({ model, kp, timeMs, epochYear }: OvalParameters): Oval {
   const sunMagneticLon = getSunMagneticLongitude(timeMs, epochYear);
-  const bandMeridians = computeOvalMeridians(model, kp);
-  const cuspMeridians = computeCuspMeridians(kp);
+  const addLongitude = ({ polewardLat, equatorwardLat, mltHours }: MeridianBoundaries) => ({
+    polewardLat,
+    equatorwardLat,
+    cgmLon: getCgmLongitude(mltHours, sunMagneticLon),
+  });
+  const bandMeridians = computeOvalMeridians(model, kp).map(addLongitude);
+  const cuspMeridians = computeCuspMeridians(kp).map(addLongitude);
 
-  const locatePoint = (cgmLat: number, mltHours: number) =>
-    convertCgmToUnitVector(
-      { cgmLat, cgmLon: getCgmLongitude(mltHours, sunMagneticLon) },
-      epochYear,
-    );
-  const locateEdges = (meridians: MeridianBoundaries[], sign: number) => ({
-    poleward: meridians.map(({ polewardLat, mltHours }) =>
-      locatePoint(sign * polewardLat, mltHours),
+  const locateEdges = (meridians: typeof bandMeridians, sign: number): BandEdges => ({
+    poleward: meridians.map(({ polewardLat, cgmLon }) =>
+      convertCgmToUnitVector({ cgmLat: sign * polewardLat, cgmLon }, epochYear),
     ),
-    equatorward: meridians.map(({ equatorwardLat, mltHours }) =>
-      locatePoint(sign * equatorwardLat, mltHours),
+    equatorward: meridians.map(({ equatorwardLat, cgmLon }) =>
+      convertCgmToUnitVector({ cgmLat: sign * equatorwardLat, cgmLon }, epochYear),
     ),
   });
   const [north, south] = [1, -1].map((sign) => ({
