@@ -62,7 +62,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: testFiles,

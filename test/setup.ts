@@ -4,6 +4,9 @@ import './seedPropertyTests';
 
 setUpTests();
 
+// The preset runs a frame every millisecond; a phone runs one every 16.
+globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(jest.now()), 16);
+
 // With motion reduced no animation repeats, so advancing the fake timers by hours stays fast.
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { GeoPosition } from '@/domain/geo/position';
+import type { SkyObject } from '@/domain/skyObject';
 import type { Observer } from '@/domain/stations/station';
 
 export type TabParamList = {
@@ -21,7 +22,9 @@ export type StackParamList = {
   /** `observer` defaults to the selected one. */
   SunMoon: { observer: Observer } | undefined;
   Cameras: undefined;
-  SkyView: undefined;
+  /** Opens tracking `object` when one is given. */
+  SkyView: { object: SkyObject } | undefined;
+  ObjectDetail: { object: SkyObject };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
