@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { MINUTE_MS } from '@/domain/time/duration';
+
 import type { AppThunk } from './store';
+
+const COARSE_STEP_MS = 5 * MINUTE_MS;
 
 interface ClockState {
   nowMs: number;
@@ -18,12 +22,15 @@ export const clockSlice = createSlice({
   selectors: {
     /** The current time, updated twice a minute and on each return to the foreground. */
     selectNowMs: (state) => state.nowMs,
+    /** The current time rounded down to 5 minutes, for work that is too heavy for each tick. */
+    selectCoarseNowMs: (state) => state.nowMs - (state.nowMs % COARSE_STEP_MS),
     selectCurrentYear: (state) => new Date(state.nowMs).getUTCFullYear(),
     selectDeviceTimeZone: (state) => state.deviceTimeZone,
   },
 });
 
-export const { selectNowMs, selectCurrentYear, selectDeviceTimeZone } = clockSlice.selectors;
+export const { selectNowMs, selectCoarseNowMs, selectCurrentYear, selectDeviceTimeZone } =
+  clockSlice.selectors;
 
 export function syncClock(): AppThunk {
   return (dispatch, _getState, { clock, locale }) => {

@@ -4,7 +4,7 @@ import { getTwilightPhase } from '../astronomy/twilight';
 import type { GeoPosition } from '../geo/position';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/duration';
 
-const NIGHT_STEP_MS = 30 * MINUTE_MS;
+export const NIGHT_STEP_MS = 30 * MINUTE_MS;
 
 /** The hours this near solar midnight always count as night, so the midnight sun has one too. */
 const MIN_HALF_NIGHT_MS = 3 * HOUR_MS;

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { Observer } from '@/domain/stations/station';
+import { CHANCE_LABELS, formatInstantHeadline } from '@/domain/tonight/instantText';
+import { EpochChip } from '@/features/forecast/EpochChip';
+import { ForecastBadges } from '@/features/forecast/ForecastBadges';
+import { useVisibilityStatus } from '@/features/tonight/useVisibilityStatus';
+import { spacing } from '@/theme/tokens';
+
+const NO_FORECAST_HEADLINE = { title: CHANCE_LABELS.unknown, detail: 'Connect to load forecast' };
+
+/** The chance and the oval's status at present. */
+export function CurrentSky({ observer }: { observer: Observer }) {
+  const instant = useVisibilityStatus(observer);
+  const { title, detail } = instant ? formatInstantHeadline(instant) : NO_FORECAST_HEADLINE;
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="overline">Now</AppText>
+        <AppText variant="heading">{title}</AppText>
+        <AppText color="textSecondary">{detail}</AppText>
+        <ForecastBadges />
+        <EpochChip />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});
