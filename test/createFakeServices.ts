@@ -4,6 +4,7 @@ import { systemClock } from '@/services/clock';
 import { FakePushGateway } from '@dev/FakePushGateway';
 
 import { FakeForecastClient } from './FakeForecastClient';
+import { FakeMotionSensor } from './FakeMotionSensor';
 import { FakePlaceSearch } from './FakePlaceSearch';
 import { FakeStorage } from './FakeStorage';
 import { fileAssetReader } from './fileAssetReader';
@@ -27,6 +28,7 @@ export function createFakeServices(overrides = {}) {
       canLocateSilently: jest.fn(async () => false),
       requestPosition: jest.fn(async () => ({ status: 'denied' })),
     },
+    motionSensor: new FakeMotionSensor(),
     placeSearch: new FakePlaceSearch(),
     pushGateway: new FakePushGateway(),
     storage: new FakeStorage(),

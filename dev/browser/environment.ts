@@ -1,4 +1,3 @@
-
 import { systemClock } from '@/services/clock';
 import { deviceHaptics } from '@/services/haptics';
 import { deviceStorage } from '@/services/keyValueStorage';
@@ -8,6 +7,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { browserAssetReader } from './assetReader';
 import { browserLinks } from './links';
+import { browserMotionSensor } from './motionSensor';
 import { version } from '../../package.json';
 import type { DevEnvironment } from '../environment';
 import { DEV_PORTS } from '../ports';
@@ -24,6 +24,7 @@ export const environment: DevEnvironment = {
     links: browserLinks,
     locale: deviceLocale,
     locator: deviceLocator,
+    motionSensor: browserMotionSensor,
     storage: deviceStorage,
   },
   nativeViews: {

@@ -8,6 +8,7 @@ import { deviceStorage } from './keyValueStorage';
 import { deviceLinks } from './links';
 import { deviceLocale } from './locale';
 import { deviceLocator } from './locator';
+import { deviceMotionSensor } from './motionSensor';
 import type { DeviceServices } from './services';
 
 export const deviceServices: DeviceServices = {
@@ -19,5 +20,6 @@ export const deviceServices: DeviceServices = {
   links: deviceLinks,
   locale: deviceLocale,
   locator: deviceLocator,
+  motionSensor: deviceMotionSensor,
   storage: deviceStorage,
 };

@@ -9,6 +9,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { Links } from './links';
 import type { Locale } from './locale';
 import type { Locator } from './locator';
+import type { MotionSensor } from './motionSensor';
 
 export interface HttpServices {
   forecastClient: ForecastClient;
@@ -29,6 +30,7 @@ export interface Services extends HttpServices {
   links: Links;
   locale: Locale;
   locator: Locator;
+  motionSensor: MotionSensor;
   storage: KeyValueStorage;
 }
 

@@ -67,3 +67,27 @@ export function getMoonBrightLimbAngle(position: GeoPosition, timeMs: number): n
     { lat: sun.elevationDeg, lon: sun.azimuthDeg },
   );
 }
+
+export interface MoonAppearance {
+  illuminatedFraction: number;
+  isWaxing: boolean;
+  /** Clockwise from the north-up view, in which a waxing Moon is lit on the right. */
+  rotationDeg: number;
+}
+
+/**
+ * The Moon as an upright observer at `position` sees it. Below the horizon it has the usual
+ * orientation of that hemisphere, and with no `position` it is north-up.
+ */
+export function getMoonAppearance(position: GeoPosition | null, timeMs: number): MoonAppearance {
+  const isWaxing = getEclipticElongation(new Date(timeMs)) < 180;
+  const phase = { illuminatedFraction: getMoonIlluminatedFraction(timeMs), isWaxing };
+  if (!position) return { ...phase, rotationDeg: 0 };
+  if (getHorizontalPosition('moon', position, timeMs).elevationDeg < 0) {
+    return { ...phase, rotationDeg: position.lat < 0 ? 180 : 0 };
+  }
+  return {
+    ...phase,
+    rotationDeg: getMoonBrightLimbAngle(position, timeMs) - (isWaxing ? 90 : 270),
+  };
+}
