@@ -5,8 +5,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The path in CHROMIUM_PATH, or else that of the first Chromium on PATH. */
 export function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executablePath = (process.env.PATH ?? '')
+  const env: Record<string, string | undefined> = process.env;
+  if (env.CHROMIUM_PATH) return env.CHROMIUM_PATH;
+  const executablePath = (env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
