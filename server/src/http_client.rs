@@ -25,10 +25,7 @@ pub fn create_client_builder() -> ClientBuilder {
 /// Appends percent-encoded `segments` to the path of an http(s) `base_url`.
 pub fn append_path(base_url: &Url, segments: &[&str]) -> Url {
     let mut url = base_url.clone();
-    url.path_segments_mut()
-        .expect("an http(s) URL has a path")
-        .pop_if_empty()
-        .extend(segments);
+    url.path_segments_mut().expect("an http(s) URL has a path").pop_if_empty().extend(segments);
     url
 }
 
@@ -37,8 +34,6 @@ pub async fn read_text(response: Response) -> anyhow::Result<String> {
     let status = response.status();
     anyhow::ensure!(status.is_success(), "response status is {status}");
     let body = Body::new(reqwest::Body::from(response));
-    let bytes = to_bytes(body, MAX_RESPONSE_BYTES)
-        .await
-        .context("failed to read response body")?;
+    let bytes = to_bytes(body, MAX_RESPONSE_BYTES).await.context("failed to read response body")?;
     Ok(String::from_utf8_lossy(&bytes).into_owned())
 }

@@ -27,10 +27,7 @@ pub async fn run_alert_job(
 ) {
     let mut schedule = Schedule::new(poll_interval, &shutdown);
     while schedule.wait_for_tick().await {
-        let Some(bins) = shutdown
-            .run_until_cancelled(poller.poll_bins(Utc::now()))
-            .await
-        else {
+        let Some(bins) = shutdown.run_until_cancelled(poller.poll_bins(Utc::now())).await else {
             return;
         };
         // Not cancelled from outside: the dispatcher stops between batches, so that no push is lost.
@@ -78,9 +75,6 @@ impl<'a> Schedule<'a> {
 
     /// The first tick is immediate. Returns `false` once shutdown has begun.
     async fn wait_for_tick(&mut self) -> bool {
-        self.shutdown
-            .run_until_cancelled(self.interval.tick())
-            .await
-            .is_some()
+        self.shutdown.run_until_cancelled(self.interval.tick()).await.is_some()
     }
 }

@@ -13,3 +13,5 @@ pub mod push;
 pub mod registration;
 pub mod satellites;
 pub mod server;
+#[cfg(test)]
+mod test_support;

@@ -15,12 +15,7 @@ async fn main() -> anyhow::Result<()> {
 
 /// Dependencies stay at `warn`, because their debug output contains push tokens and SQL values.
 fn init_logging(log_level: Level) {
-    let filter = Targets::new()
-        .with_default(Level::WARN)
-        .with_target("ovalis_server", log_level);
+    let filter = Targets::new().with_default(Level::WARN).with_target("ovalis_server", log_level);
     let formatter = tracing_subscriber::fmt::layer().with_ansi(std::io::stdout().is_terminal());
-    tracing_subscriber::registry()
-        .with(formatter)
-        .with(filter)
-        .init();
+    tracing_subscriber::registry().with(formatter).with(filter).init();
 }

@@ -32,9 +32,6 @@ impl StationPosition {
     /// Rounds to 0.1°, which is enough to compute darkness and too coarse to locate a home.
     pub fn round_coordinates(self) -> Self {
         let round_to_tenth = |degrees: f64| (degrees * 10.0).round() / 10.0;
-        Self {
-            lat: round_to_tenth(self.lat),
-            lon: round_to_tenth(self.lon),
-        }
+        Self { lat: round_to_tenth(self.lat), lon: round_to_tenth(self.lon) }
     }
 }

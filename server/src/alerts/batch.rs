@@ -59,10 +59,7 @@ pub async fn record_batch(
             pushes.push(RecordedPush {
                 registration_id: recipient.id,
                 due_bins: decision.due_bins,
-                address: PushAddress {
-                    provider: recipient.provider,
-                    token: recipient.token,
-                },
+                address: PushAddress { provider: recipient.provider, token: recipient.token },
                 message: compose_message(alert, &recipient.stations.0, filter.now),
             });
         }
@@ -70,10 +67,7 @@ pub async fn record_batch(
 
     notified_bins::record_bins(&transaction, &records).await?;
     transaction.commit().await?;
-    Ok(Some(Batch {
-        last_registration_id,
-        pushes,
-    }))
+    Ok(Some(Batch { last_registration_id, pushes }))
 }
 
 /// Reverts the records of pushes that may be retried, and deletes devices with an invalid token.
@@ -93,8 +87,7 @@ pub async fn record_failures(
             }
             registrations::set_retry_time(&transaction, id, now + retry_delay).await?;
         } else if let PushErrorKind::InvalidDeviceToken { since } = error.kind {
-            let token = &push.address.token;
-            registrations::delete_invalid_token(&transaction, token, since.unwrap_or(now)).await?;
+            registrations::delete_invalid_token(&transaction, &push.address.token, since).await?;
         }
     }
     transaction.commit().await

@@ -30,9 +30,8 @@ impl CircuitBreaker {
     /// Suspends each provider that deferred, or did not answer, most of its `attempts`.
     pub fn suspend_failing_providers(&mut self, attempts: &[PushAttempt], now: DateTime<Utc>) {
         for provider in PushProvider::iter() {
-            let provider_attempts = attempts
-                .iter()
-                .filter(|attempt| attempt.push.address.provider == provider);
+            let provider_attempts =
+                attempts.iter().filter(|attempt| attempt.push.address.provider == provider);
             let attempt_count = provider_attempts.clone().count();
             let delays: Vec<_> = provider_attempts.filter_map(get_outage_delay).collect();
             if delays.len() > attempt_count / 2

@@ -29,10 +29,7 @@ pub fn get_mean_solar_hour(station: StationPosition, time: DateTime<Utc>) -> u32
 
 /// Returns `false` outside the years 2010 to 2110, where the solar model is undefined.
 fn is_dark_at(station: StationPosition, time: DateTime<Utc>) -> bool {
-    let location = Location {
-        latitude: station.lat,
-        longitude: station.lon,
-    };
+    let location = Location { latitude: station.lat, longitude: station.lon };
     SolarPositions::grena3()
         .at(&time, location, 0.0, DELTA_T_SECONDS, None)
         .is_ok_and(|sun| sun.elevation_angle() <= DARK_SUN_ELEVATION_DEG)

@@ -32,12 +32,7 @@ impl AlertDispatcher {
         sender: PushSender,
         shutdown: CancellationToken,
     ) -> Self {
-        Self {
-            database,
-            sender,
-            circuit_breaker: CircuitBreaker::default(),
-            shutdown,
-        }
+        Self { database, sender, circuit_breaker: CircuitBreaker::default(), shutdown }
     }
 
     /// Sends each device at most one push. `bins` must be in time order.
@@ -74,12 +69,8 @@ impl AlertDispatcher {
             let now = get_time();
             log_failures(&attempts);
             record_failures(&self.database, &attempts, now).await?;
-            self.circuit_breaker
-                .suspend_failing_providers(&attempts, now);
-            accepted_count += attempts
-                .iter()
-                .filter(|attempt| attempt.result.is_ok())
-                .count();
+            self.circuit_breaker.suspend_failing_providers(&attempts, now);
+            accepted_count += attempts.iter().filter(|attempt| attempt.result.is_ok()).count();
         }
 
         if accepted_count > 0 {

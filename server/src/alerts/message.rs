@@ -21,10 +21,7 @@ pub fn compose_message(
     now: DateTime<Utc>,
 ) -> PushMessage {
     let bin = alert.bin;
-    let dark_count = stations
-        .iter()
-        .filter(|station| is_dark_during(**station, bin))
-        .count();
+    let dark_count = stations.iter().filter(|station| is_dark_during(**station, bin)).count();
 
     let mut sentences = vec![describe_bin(bin, now)];
     if !stations.is_empty() {
@@ -39,10 +36,7 @@ pub fn compose_message(
     PushMessage {
         title: format_title(bin, now),
         body: sentences.join(" "),
-        data: PushData {
-            level: bin.storm_level(),
-            bin_start_utc: bin.start,
-        },
+        data: PushData { level: bin.storm_level(), bin_start_utc: bin.start },
         urgency: select_urgency(bin, dark_count, stations.first().copied(), now),
         created_at: now,
         expires_at: alert.expires_at(),
@@ -102,11 +96,7 @@ fn describe_bin(bin: KpBin, now: DateTime<Utc>) -> String {
 }
 
 fn describe_darkness(dark_count: usize, station_count: usize) -> String {
-    let stations = if station_count == 1 {
-        "your station"
-    } else {
-        "your stations"
-    };
+    let stations = if station_count == 1 { "your station" } else { "your stations" };
     if dark_count == 0 {
         format!("Too bright at {stations} then.")
     } else if dark_count == station_count {
@@ -125,3 +115,6 @@ fn format_duration(duration: TimeDelta) -> String {
     let plural_suffix = if count == 1 { "" } else { "s" };
     format!("{count} {unit}{plural_suffix}")
 }
+
+#[cfg(test)]
+mod tests;

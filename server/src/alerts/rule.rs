@@ -69,17 +69,11 @@ pub fn evaluate_forecast(
             announced_bin = Some(*bin);
         }
         recorded_levels.insert(bin.start, level);
-        due_bins.push(DueBin {
-            start: bin.start,
-            level,
-            previous_level,
-        });
+        due_bins.push(DueBin { start: bin.start, level, previous_level });
     }
 
-    let alert = announced_bin.map(|bin| StormAlert {
-        bin,
-        storm_end: find_storm_end(bins, bin, threshold),
-    });
+    let alert = announced_bin
+        .map(|bin| StormAlert { bin, storm_end: find_storm_end(bins, bin, threshold) });
     Decision { due_bins, alert }
 }
 
@@ -105,3 +99,6 @@ fn find_storm_end(bins: &[KpBin], first_bin: KpBin, threshold: u8) -> DateTime<U
     }
     last_bin.end()
 }
+
+#[cfg(test)]
+mod tests;

@@ -11,12 +11,10 @@ use super::error::{ApiError, ErrorCode};
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub async fn enforce_timeout(request: Request, next: Next) -> Result<Response, ApiError> {
-    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
-        .await
-        .map_err(|_| {
-            let message = format!("request did not complete within {REQUEST_TIMEOUT:?}");
-            ApiError::new(ErrorCode::RequestTimeout, message)
-        })
+    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await.map_err(|_| {
+        let message = format!("request did not complete within {REQUEST_TIMEOUT:?}");
+        ApiError::new(ErrorCode::RequestTimeout, message)
+    })
 }
 
 /// Logs the matched route instead of the URI, whose query holds what the user searched for.

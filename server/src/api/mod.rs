@@ -58,10 +58,7 @@ pub fn build_router(state: AppState) -> Router {
         })
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
         .layer(from_fn(middleware::enforce_timeout))
-        .layer(from_fn_with_state(
-            state.rate_limiter.clone(),
-            rate_limit::enforce_rate_limit,
-        ))
+        .layer(from_fn_with_state(state.rate_limiter.clone(), rate_limit::enforce_rate_limit))
         .layer(CompressionLayer::new())
         .layer(cors)
         .layer(from_fn(middleware::log_request))
@@ -92,9 +89,6 @@ fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(health::get_health))
         .routes(routes!(places::search_places))
-        .routes(routes!(
-            registration::put_registration,
-            registration::delete_registration
-        ))
+        .routes(routes!(registration::put_registration, registration::delete_registration))
         .routes(routes!(tles::list_tles))
 }

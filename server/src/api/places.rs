@@ -42,7 +42,5 @@ pub async fn search_places(
     State(state): State<AppState>,
     ValidQuery(parameters): ValidQuery<PlaceSearchParameters>,
 ) -> Json<PlacesResponse> {
-    Json(PlacesResponse {
-        places: state.gazetteer.search_places(&parameters.query),
-    })
+    Json(PlacesResponse { places: state.gazetteer.search_places(&parameters.query) })
 }

@@ -56,18 +56,16 @@ impl ClientRateLimiter {
     }
 
     fn is_trusted_proxy(&self, address: IpAddr) -> bool {
-        self.trusted_proxies
-            .iter()
-            .any(|network| network.contains(&address))
+        self.trusted_proxies.iter().any(|network| network.contains(&address))
     }
 }
 
 fn get_client_network(address: IpAddr) -> IpNet {
     match address {
         IpAddr::V4(_) => address.into(),
-        IpAddr::V6(address) => Ipv6Net::new_assert(address, IPV6_CLIENT_PREFIX_LENGTH)
-            .trunc()
-            .into(),
+        IpAddr::V6(address) => {
+            Ipv6Net::new_assert(address, IPV6_CLIENT_PREFIX_LENGTH).trunc().into()
+        }
     }
 }
 
@@ -86,4 +84,51 @@ pub async fn enforce_rate_limit(
     let message = format!("rate limit exceeded; retry in {retry_seconds} s");
     let error = ApiError::new(ErrorCode::RateLimited, message);
     ([(header::RETRY_AFTER, retry_seconds)], error).into_response()
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::test_support::create_seeded_config;
+
+    /// The proxies are in 10.0.0.0/8.
+    fn find_client(peer_address: &str, forwarded_for: &str) -> String {
+        let limiter = ClientRateLimiter::new(NonZeroU32::MIN, vec!["10.0.0.0/8".parse().unwrap()]);
+        let mut headers = HeaderMap::new();
+        headers.insert("x-forwarded-for", forwarded_for.parse().unwrap());
+        let address = limiter.find_client_address(peer_address.parse().unwrap(), &headers);
+        get_client_network(address).to_string()
+    }
+
+    #[test]
+    fn a_chain_of_trusted_proxies_is_skipped() {
+        assert_eq!(find_client("10.0.0.1", "192.0.2.7, 10.0.0.2"), "192.0.2.7/32");
+    }
+
+    #[test]
+    fn a_malformed_entry_is_attributed_to_the_proxy() {
+        assert_eq!(find_client("10.0.0.1", "192.0.2.7, unknown"), "10.0.0.1/32");
+    }
+
+    #[test]
+    fn an_ipv6_client_is_its_64_bit_network() {
+        assert_eq!(find_client("2001:db8:1:2:3:4:5:6", ""), "2001:db8:1:2::/64");
+    }
+
+    #[test]
+    fn an_ipv4_mapped_address_is_an_ipv4_client() {
+        assert_eq!(find_client("::ffff:192.0.2.7", ""), "192.0.2.7/32");
+    }
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn entries_written_by_the_client_are_ignored(entries in r"[ -~]*|(10\.0\.0\.[1-9],)+") {
+            let client = find_client("10.0.0.1", &format!("{entries}, 192.0.2.7"));
+            prop_assert_eq!(client, "192.0.2.7/32");
+        }
+    }
 }

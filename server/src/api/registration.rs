@@ -74,10 +74,7 @@ fn validate_visible_ascii(value: &str, _context: &()) -> garde::Result {
 impl From<PushToken> for PushAddress {
     fn from(token: PushToken) -> Self {
         match token {
-            PushToken::Ios {
-                value,
-                apns_environment,
-            } => Self {
+            PushToken::Ios { value, apns_environment } => Self {
                 provider: match apns_environment {
                     ApnsEnvironment::Production => PushProvider::ApnsProduction,
                     ApnsEnvironment::Sandbox => PushProvider::ApnsSandbox,
@@ -85,10 +82,7 @@ impl From<PushToken> for PushAddress {
                 // Both cases of a hexadecimal token address the same device.
                 token: value.to_ascii_lowercase(),
             },
-            PushToken::Android { value } => Self {
-                provider: PushProvider::Fcm,
-                token: value,
-            },
+            PushToken::Android { value } => Self { provider: PushProvider::Fcm, token: value },
         }
     }
 }

@@ -46,10 +46,8 @@ async fn upsert_schedule(
         .update_column(Column::NextDownloadAt)
         .action_cond_where(condition)
         .to_owned();
-    let row_count = Entity::insert(row)
-        .on_conflict(on_conflict)
-        .exec_without_returning(database)
-        .await?;
+    let row_count =
+        Entity::insert(row).on_conflict(on_conflict).exec_without_returning(database).await?;
     Ok(row_count > 0)
 }
 

@@ -28,18 +28,16 @@ pub async fn open_database(path: &Path) -> anyhow::Result<DatabaseConnection> {
     // The path is passed as an option, because a URL would give `?` and `%` a special meaning.
     let path = path.to_owned();
     let mut options = ConnectOptions::new("sqlite:");
-    options
-        .max_connections(1)
-        .test_before_acquire(false)
-        .sqlx_logging(false)
-        .map_sqlx_sqlite_opts(move |sqlite_options| {
+    options.max_connections(1).test_before_acquire(false).sqlx_logging(false).map_sqlx_sqlite_opts(
+        move |sqlite_options| {
             sqlite_options
                 .filename(&path)
                 .create_if_missing(true)
                 .journal_mode(SqliteJournalMode::Wal)
                 .synchronous(SqliteSynchronous::Normal)
                 .pragma("secure_delete", "on")
-        });
+        },
+    );
     let database = Database::connect(options).await?;
     Migrator::up(&database, None).await?;
     Ok(database)
@@ -62,8 +60,6 @@ pub async fn prune_database(
     now: DateTime<Utc>,
 ) -> Result<(), DbErr> {
     notified_bins::delete_bins_before(database, now - NOTIFIED_BIN_RETENTION).await?;
-    database
-        .execute_unprepared("PRAGMA wal_checkpoint(TRUNCATE)")
-        .await?;
+    database.execute_unprepared("PRAGMA wal_checkpoint(TRUNCATE)").await?;
     Ok(())
 }

@@ -75,10 +75,7 @@ pub async fn restore_level(
         let update = Entity::update_many().col_expr(Column::Level, level.into());
         update.filter(is_bin).exec(connection).await?;
     } else {
-        Entity::delete_many()
-            .filter(is_bin)
-            .exec(connection)
-            .await?;
+        Entity::delete_many().filter(is_bin).exec(connection).await?;
     }
     Ok(())
 }
@@ -87,9 +84,6 @@ pub async fn delete_bins_before(
     connection: &impl ConnectionTrait,
     cutoff: DateTime<Utc>,
 ) -> Result<(), DbErr> {
-    Entity::delete_many()
-        .filter(Column::BinStart.lt(cutoff))
-        .exec(connection)
-        .await?;
+    Entity::delete_many().filter(Column::BinStart.lt(cutoff)).exec(connection).await?;
     Ok(())
 }

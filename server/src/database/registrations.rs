@@ -5,7 +5,7 @@ use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
     ColumnTrait, Condition, ConnectionTrait, DatabaseConnection, DbErr, EntityTrait, QueryFilter,
-    QueryOrder, QuerySelect, SqlErr,
+    QueryOrder, QuerySelect, QueryTrait, SqlErr,
 };
 use uuid::Uuid;
 
@@ -47,10 +47,7 @@ async fn transfer_token(
     let token = &registration.address.token;
     let transaction = begin_write_transaction(database).await?;
     let mut bins = notified_bins::list_bins_by_token(&transaction, token).await?;
-    Entity::delete_many()
-        .filter(Column::Token.eq(token))
-        .exec(&transaction)
-        .await?;
+    Entity::delete_many().filter(Column::Token.eq(token)).exec(&transaction).await?;
 
     let registration_id = upsert_registration(&transaction, registration, now).await?;
     for bin in &mut bins {
@@ -84,10 +81,8 @@ async fn upsert_registration(
             Column::RegisteredAt,
         ])
         .to_owned();
-    let saved_row = Entity::insert(row)
-        .on_conflict(on_conflict)
-        .exec_with_returning(connection)
-        .await?;
+    let saved_row =
+        Entity::insert(row).on_conflict(on_conflict).exec_with_returning(connection).await?;
     Ok(saved_row.id)
 }
 
@@ -96,10 +91,7 @@ pub async fn delete_registration(
     connection: &impl ConnectionTrait,
     device_id: Uuid,
 ) -> Result<(), DbErr> {
-    Entity::delete_many()
-        .filter(Column::DeviceId.eq(device_id))
-        .exec(connection)
-        .await?;
+    Entity::delete_many().filter(Column::DeviceId.eq(device_id)).exec(connection).await?;
     Ok(())
 }
 
@@ -107,11 +99,11 @@ pub async fn delete_registration(
 pub async fn delete_invalid_token(
     connection: &impl ConnectionTrait,
     token: &str,
-    invalid_since: DateTime<Utc>,
+    invalid_since: Option<DateTime<Utc>>,
 ) -> Result<(), DbErr> {
     Entity::delete_many()
         .filter(Column::Token.eq(token))
-        .filter(Column::RegisteredAt.lte(invalid_since))
+        .apply_if(invalid_since, |query, time| query.filter(Column::RegisteredAt.lte(time)))
         .exec(connection)
         .await?;
     Ok(())
@@ -121,9 +113,8 @@ pub async fn list_recipients(
     connection: &impl ConnectionTrait,
     filter: &RecipientFilter,
 ) -> Result<Vec<Model>, DbErr> {
-    let is_not_deferred = Condition::any()
-        .add(Column::RetryAt.is_null())
-        .add(Column::RetryAt.lte(filter.now));
+    let is_not_deferred =
+        Condition::any().add(Column::RetryAt.is_null()).add(Column::RetryAt.lte(filter.now));
     Entity::find()
         .filter(Column::Id.gt(filter.after_id))
         .filter(Column::Threshold.lte(filter.max_threshold))

@@ -42,3 +42,16 @@ impl KpBin {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use crate::test_support::build_bins;
+
+    #[test]
+    fn storm_levels_follow_the_noaa_scale() {
+        let kp_values = [0.0, 4.33, 4.67, 5.33, 5.67, 6.33, 6.67, 7.33, 7.67, 8.67, 9.0];
+        let bins = build_bins("2027-01-10 00:00", &kp_values);
+        let levels: Vec<_> = bins.iter().map(|bin| bin.storm_level()).collect();
+        assert_eq!(levels, [0, 0, 1, 1, 2, 2, 3, 3, 4, 4, 5]);
+    }
+}

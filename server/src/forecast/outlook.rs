@@ -27,19 +27,14 @@ pub fn parse_outlook(text: &str) -> anyhow::Result<Vec<KpBin>> {
     let first_day_start = parse_issue_date(text)?;
     let rows: Vec<_> = TABLE_ROW.captures_iter(text).collect();
     let row_count = rows.len();
-    ensure!(
-        row_count == ROW_COUNT,
-        "Kp table has {row_count} rows, expected {ROW_COUNT}"
-    );
+    ensure!(row_count == ROW_COUNT, "Kp table has {row_count} rows, expected {ROW_COUNT}");
 
     let mut bins = Vec::new();
     for row in rows {
         let (_, [start_hour, cell_text]) = row.extract();
         let row_start = first_day_start + TimeDelta::hours(start_hour.parse()?);
-        let cells: Vec<_> = cell_text
-            .split_whitespace()
-            .filter(|word| !word.starts_with('('))
-            .collect();
+        let cells: Vec<_> =
+            cell_text.split_whitespace().filter(|word| !word.starts_with('(')).collect();
         let cell_count = cells.len();
         ensure!(
             cell_count == DAY_COUNT,
@@ -63,4 +58,85 @@ fn parse_issue_date(text: &str) -> anyhow::Result<DateTime<Utc>> {
     let date = NaiveDate::parse_from_str(date_text, "%Y %b %d")
         .with_context(|| format!("invalid issue date {date_text:?}"))?;
     Ok(date.and_time(NaiveTime::MIN).and_utc())
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::test_support::{build_bins, create_seeded_config, parse_time};
+
+    /// Ends with the table's last line feed. `kp_values` holds 24 values in time order.
+    fn format_bulletin(kp_values: &[f64]) -> String {
+        let mut text = ":Product: 3-Day Forecast\n:Issued: 2026 Dec 31 1230 UTC\n\n\
+            NOAA Kp index breakdown Dec 31-Jan 02 2027\n\n   Dec 31   Jan 01   Jan 02\n"
+            .to_owned();
+        for row_index in 0..8 {
+            text += &format!("{:02}-{:02}UT", row_index * 3, (row_index * 3 + 3) % 24);
+            for kp in kp_values.iter().skip(row_index).step_by(8) {
+                let label = if *kp >= 4.67 { "(G1)" } else { "" };
+                text += &format!("    {kp:.2} {label:4}");
+            }
+            text += "\n";
+        }
+        text
+    }
+
+    fn generate_kp_values() -> impl Strategy<Value = Vec<f64>> {
+        prop::collection::vec((0..=900).prop_map(|value| f64::from(value) / 100.0), 24)
+    }
+
+    #[test]
+    fn columns_continue_into_the_next_year() {
+        let bins = parse_outlook(&format_bulletin(&[2.0; 24])).unwrap();
+        assert_eq!(bins[23].start, parse_time("2027-01-02 21:00"));
+    }
+
+    #[test]
+    fn crlf_line_endings_give_the_same_bins() {
+        let text = format_bulletin(&[5.0; 24]).replace('\n', "\r\n");
+        assert_eq!(parse_outlook(&text).unwrap(), build_bins("2026-12-31 00:00", &[5.0; 24]));
+    }
+
+    #[test]
+    fn a_mistyped_cell_is_left_out() {
+        let text = format_bulletin(&[2.0; 24]).replacen("2.00", "2.OO", 1);
+        assert_eq!(parse_outlook(&text).unwrap(), build_bins("2026-12-31 03:00", &[2.0; 23]));
+    }
+
+    #[test]
+    fn a_row_with_a_missing_cell_is_an_error() {
+        let text = format_bulletin(&[2.0; 24]).replacen("2.00", "", 1);
+        let error = parse_outlook(&text).unwrap_err();
+        assert_eq!(error.to_string(), "Kp table row 00 has 2 cells, expected 3");
+    }
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn the_table_round_trips(kp_values in generate_kp_values()) {
+            let bins = parse_outlook(&format_bulletin(&kp_values)).unwrap();
+            prop_assert_eq!(bins, build_bins("2026-12-31 00:00", &kp_values));
+        }
+
+        #[test]
+        fn a_truncated_table_is_an_error(values in generate_kp_values(), end: prop::sample::Index) {
+            let text = format_bulletin(&values);
+            prop_assert!(parse_outlook(&text[..end.index(text.len())]).is_err());
+        }
+
+        #[test]
+        fn a_corrupted_bulletin_gives_no_kp_outside_the_scale(
+            kp_values in generate_kp_values(),
+            position: prop::sample::Index,
+            insertion in "[-0-9e( \n]{1,3}|.",
+        ) {
+            let mut text = format_bulletin(&kp_values);
+            text.insert_str(position.index(text.len()), &insertion);
+            let bins = parse_outlook(&text).unwrap_or_default();
+            prop_assert!(bins.iter().all(|bin| (0.0..=9.0).contains(&bin.kp)));
+        }
+    }
 }

@@ -22,13 +22,13 @@ pub struct ForecastPoller {
 }
 
 impl ForecastPoller {
-    pub fn new(base_url: Url) -> reqwest::Result<Self> {
+    pub fn new(base_url: &Url) -> reqwest::Result<Self> {
         let kp_forecast_path = ["products", "noaa-planetary-k-index-forecast.json"];
         let outlook_path = ["text", "3-day-forecast.txt"];
         Ok(Self {
             client: create_client_builder().build()?,
-            kp_forecast: Product::new(append_path(&base_url, &kp_forecast_path), parse_kp_forecast),
-            outlook: Product::new(append_path(&base_url, &outlook_path), parse_outlook),
+            kp_forecast: Product::new(append_path(base_url, &kp_forecast_path), parse_kp_forecast),
+            outlook: Product::new(append_path(base_url, &outlook_path), parse_outlook),
             fetched_at: watch::Sender::new(None),
         })
     }
@@ -70,21 +70,15 @@ struct Product {
 
 impl Product {
     fn new(url: Url, parser: Parser) -> Self {
-        Self {
-            url,
-            parser,
-            cache: BTreeMap::new(),
-        }
+        Self { url, parser, cache: BTreeMap::new() }
     }
 
     /// Merges a response into the cache by start time. A failure leaves the cache unchanged.
     async fn refresh_cache(&mut self, client: &Client, now: DateTime<Utc>) -> anyhow::Result<()> {
         let response = client.get(self.url.clone()).send().await?;
         let bins = (self.parser)(&read_text(response).await?)?;
-        self.cache
-            .extend(bins.into_iter().map(|bin| (bin.start, bin)));
-        self.cache
-            .retain(|start, _| (*start - now).abs() <= CACHE_RANGE);
+        self.cache.extend(bins.into_iter().map(|bin| (bin.start, bin)));
+        self.cache.retain(|start, _| (*start - now).abs() <= CACHE_RANGE);
         Ok(())
     }
 }

@@ -7,12 +7,8 @@ use super::ranking::{PRIMARY_NAME_BONUS, compute_place_score};
 use super::{Area, COORDINATE_UNITS_PER_DEGREE, Gazetteer, NameEntry, StoredPlace};
 
 /// Words that people type either in full or abbreviated.
-const ABBREVIATIONS: [(&str, &str); 4] = [
-    ("saint", "st"),
-    ("sainte", "ste"),
-    ("fort", "ft"),
-    ("mount", "mt"),
-];
+const ABBREVIATIONS: [(&str, &str); 4] =
+    [("saint", "st"), ("sainte", "ste"), ("fort", "ft"), ("mount", "mt")];
 /// First words that people leave out: `tekapo` finds Lake Tekapo.
 const OPTIONAL_FIRST_WORDS: [&str; 6] = ["the", "lake", "mount", "fort", "port", "cape"];
 
@@ -36,15 +32,11 @@ impl FromIterator<SourcePlace> for Gazetteer {
         let mut gazetteer = Self::default();
         let mut area_indexes = HashMap::new();
         for (place_index, source) in (0..).zip(sources) {
-            let area_index = *area_indexes
-                .entry(build_area(&source))
-                .or_insert_with_key(|area| {
-                    gazetteer.areas.push(area.clone());
-                    gazetteer.areas.len() as u32 - 1
-                });
-            gazetteer
-                .names
-                .extend(build_name_entries(&source, place_index));
+            let area_index = *area_indexes.entry(build_area(&source)).or_insert_with_key(|area| {
+                gazetteer.areas.push(area.clone());
+                gazetteer.areas.len() as u32 - 1
+            });
+            gazetteer.names.extend(build_name_entries(&source, place_index));
             gazetteer.places.push(StoredPlace {
                 name: source.name.into(),
                 area_index,
@@ -59,11 +51,7 @@ impl FromIterator<SourcePlace> for Gazetteer {
 }
 
 fn build_area(source: &SourcePlace) -> Area {
-    let labels = source
-        .region
-        .iter()
-        .chain([&source.country])
-        .chain(&source.area_aliases);
+    let labels = source.region.iter().chain([&source.country]).chain(&source.area_aliases);
     Area {
         region: source.region.clone(),
         country: source.country.clone(),
@@ -74,26 +62,15 @@ fn build_area(source: &SourcePlace) -> Area {
 
 fn build_name_entries(source: &SourcePlace, place_index: u32) -> Vec<NameEntry> {
     let primary_keys = list_primary_keys(&source.name);
-    let alternate_keys = source
-        .alternate_names
-        .iter()
-        .map(|name| normalize_words(name).concat())
-        .collect();
+    let alternate_keys =
+        source.alternate_names.iter().map(|name| normalize_words(name).concat()).collect();
     let place_score = compute_place_score(source.population, source.lat);
 
     primary_keys
         .union(&alternate_keys)
         .map(|key| {
-            let bonus = if primary_keys.contains(key) {
-                PRIMARY_NAME_BONUS
-            } else {
-                0
-            };
-            NameEntry {
-                key: key.as_str().into(),
-                place_index,
-                score: place_score + bonus,
-            }
+            let bonus = if primary_keys.contains(key) { PRIMARY_NAME_BONUS } else { 0 };
+            NameEntry { key: key.as_str().into(), place_index, score: place_score + bonus }
         })
         .collect()
 }
@@ -115,8 +92,5 @@ fn list_primary_keys(name: &str) -> BTreeSet<String> {
 }
 
 fn join_with_replacement(words: &[String], original: &str, replacement: &str) -> String {
-    words
-        .iter()
-        .map(|word| if word == original { replacement } else { word })
-        .collect()
+    words.iter().map(|word| if word == original { replacement } else { word }).collect()
 }

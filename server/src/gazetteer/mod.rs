@@ -77,9 +77,12 @@ struct NameEntry {
 
 impl Gazetteer {
     pub fn load_bundled() -> anyhow::Result<Self> {
-        let compressed_bytes = include_bytes!("../../data/gazetteer.bin.gz");
+        Self::from_compressed_bytes(include_bytes!("../../data/gazetteer.bin.gz"))
+    }
+
+    pub fn from_compressed_bytes(compressed_bytes: &[u8]) -> anyhow::Result<Self> {
         let mut bytes = Vec::new();
-        GzDecoder::new(compressed_bytes.as_slice()).read_to_end(&mut bytes)?;
+        GzDecoder::new(compressed_bytes).read_to_end(&mut bytes)?;
         Ok(postcard::from_bytes(&bytes)?)
     }
 

@@ -38,10 +38,7 @@ impl AccessTokenCache {
             Some(entry) if entry.created_at.elapsed() < entry.lifetime => entry,
             outdated_entry => outdated_entry.insert(CacheEntry::new(new_token.await)),
         };
-        entry.result.clone().map_err(|reason| PushError {
-            kind: PushErrorKind::NOT_SENT,
-            reason,
-        })
+        entry.result.clone().map_err(|reason| PushError { kind: PushErrorKind::NOT_SENT, reason })
     }
 
     /// Does nothing if a concurrent request has already replaced `expired_token`.
@@ -57,10 +54,30 @@ impl CacheEntry {
             Ok(token) => (Ok(token.value), token.lifetime),
             Err(error) => (Err(format!("no access token: {error:#}")), FAILURE_LIFETIME),
         };
-        Self {
-            result,
-            created_at: Instant::now(),
-            lifetime,
-        }
+        Self { result, created_at: Instant::now(), lifetime }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    async fn create_token(value: &str, lifetime_seconds: u64) -> anyhow::Result<AccessToken> {
+        Ok(AccessToken { value: value.to_owned(), lifetime: Duration::from_secs(lifetime_seconds) })
+    }
+
+    #[tokio::test]
+    async fn a_token_is_renewed_after_its_lifetime() {
+        let cache = AccessTokenCache::default();
+        cache.get_token(create_token("old", 0)).await.unwrap();
+        assert_eq!(cache.get_token(create_token("new", 600)).await.unwrap(), "new");
+    }
+
+    #[tokio::test]
+    async fn discarding_a_replaced_token_keeps_the_current_one() {
+        let cache = AccessTokenCache::default();
+        cache.get_token(create_token("current", 600)).await.unwrap();
+        cache.discard_token("old").await;
+        assert_eq!(cache.get_token(create_token("new", 600)).await.unwrap(), "current");
     }
 }

@@ -54,10 +54,7 @@ impl PushProtocol for ApnsProtocol {
     type ErrorBody = ApnsErrorBody;
 
     async fn create_access_token(&self) -> anyhow::Result<AccessToken> {
-        Ok(AccessToken {
-            value: self.signer.sign_token()?,
-            lifetime: PROVIDER_TOKEN_LIFETIME,
-        })
+        Ok(AccessToken { value: self.signer.sign_token()?, lifetime: PROVIDER_TOKEN_LIFETIME })
     }
 
     fn build_request(
@@ -88,9 +85,9 @@ impl PushProtocol for ApnsProtocol {
         body: ApnsErrorBody,
     ) -> PushError {
         let kind = match (status.as_u16(), body.reason.as_str()) {
-            (410, _) | (400, "BadDeviceToken") => PushErrorKind::InvalidDeviceToken {
-                since: body.timestamp,
-            },
+            (410, _) | (400, "BadDeviceToken") => {
+                PushErrorKind::InvalidDeviceToken { since: body.timestamp }
+            }
             (403, "ExpiredProviderToken") => PushErrorKind::AccessTokenExpired,
             (400, "IdleTimeout") => PushErrorKind::NOT_SENT,
             (429, _) => PushErrorKind::Transient {
@@ -102,10 +99,7 @@ impl PushProtocol for ApnsProtocol {
             // Includes `DeviceTokenNotForTopic`, so that a mistyped topic deletes no registration.
             _ => PushErrorKind::Permanent,
         };
-        PushError {
-            kind,
-            reason: format!("status {status}, reason {:?}", body.reason),
-        }
+        PushError { kind, reason: format!("status {status}, reason {:?}", body.reason) }
     }
 }
 

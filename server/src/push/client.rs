@@ -41,10 +41,7 @@ pub struct PushClient<P> {
 
 impl<P: PushProtocol> PushClient<P> {
     pub fn new(protocol: P) -> Self {
-        Self {
-            protocol,
-            access_tokens: AccessTokenCache::default(),
-        }
+        Self { protocol, access_tokens: AccessTokenCache::default() }
     }
 
     /// Repeats the request once, with a new access token, if the provider reports an expired one.
@@ -71,10 +68,7 @@ impl<P: PushProtocol> PushClient<P> {
         let request = self.protocol.build_request(&access_token, address, message);
         let response = request.send().await?;
         let status = response.status();
-        let retry_after = response
-            .headers()
-            .get(RETRY_AFTER)
-            .and_then(parse_retry_after);
+        let retry_after = response.headers().get(RETRY_AFTER).and_then(parse_retry_after);
         // Read after a success too: a connection is reused only once its response is consumed.
         let error_body = response.json().await.unwrap_or_default();
         if status.is_success() {
@@ -100,4 +94,43 @@ fn parse_retry_after(value: &HeaderValue) -> Option<TimeDelta> {
             .unwrap_or_default(),
     };
     TimeDelta::from_std(delay.min(MAX_RETRY_DELAY)).ok()
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::test_support::create_seeded_config;
+
+    fn parse_header(text: &str) -> Option<TimeDelta> {
+        parse_retry_after(&text.parse().unwrap())
+    }
+
+    #[test]
+    fn retry_after_accepts_an_http_date() {
+        let date = httpdate::fmt_http_date(SystemTime::now() + Duration::from_mins(90));
+        assert_eq!(parse_header(&date).unwrap().num_hours(), 1);
+    }
+
+    #[test]
+    fn retry_after_in_the_past_is_no_delay() {
+        let delay = parse_header("Wed, 21 Oct 2015 07:28:00 GMT");
+        assert_eq!(delay, Some(TimeDelta::zero()));
+    }
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn retry_after_seconds_are_capped_at_a_day(seconds in prop_oneof![0..90_000_i64, 0_i64..]) {
+            let expected_delay = TimeDelta::seconds(seconds.min(86_400));
+            prop_assert_eq!(parse_header(&seconds.to_string()), Some(expected_delay));
+        }
+
+        #[test]
+        fn a_malformed_retry_after_is_ignored(text in "[-A-Za-z][ -~]{0,30}") {
+            prop_assert_eq!(parse_header(&text), None);
+        }
+    }
 }

@@ -25,9 +25,7 @@ pub enum PushErrorKind {
 }
 
 impl PushErrorKind {
-    pub(super) const NOT_SENT: Self = Self::Transient {
-        retry_delay: TimeDelta::zero(),
-    };
+    pub(super) const NOT_SENT: Self = Self::Transient { retry_delay: TimeDelta::zero() };
 
     /// Returns `None` when the message must not be sent again.
     pub fn retry_delay(self) -> Option<TimeDelta> {
@@ -41,11 +39,8 @@ impl PushErrorKind {
 
 impl From<reqwest::Error> for PushError {
     fn from(error: reqwest::Error) -> Self {
-        let kind = if error.is_connect() {
-            PushErrorKind::NOT_SENT
-        } else {
-            PushErrorKind::Unconfirmed
-        };
+        let kind =
+            if error.is_connect() { PushErrorKind::NOT_SENT } else { PushErrorKind::Unconfirmed };
         // An APNs URL contains the device's token.
         let reason = format!("{:#}", anyhow::Error::from(error.without_url()));
         Self { kind, reason }

@@ -65,9 +65,7 @@ impl PushProtocol for FcmProtocol {
     type ErrorBody = FcmErrorBody;
 
     async fn create_access_token(&self) -> anyhow::Result<AccessToken> {
-        self.service_account
-            .request_access_token(&self.client)
-            .await
+        self.service_account.request_access_token(&self.client).await
     }
 
     fn build_request(
@@ -100,10 +98,7 @@ impl PushProtocol for FcmProtocol {
             },
             _ => PushErrorKind::Permanent,
         };
-        PushError {
-            kind,
-            reason: format!("status {status}, errorCode {error_code:?}"),
-        }
+        PushError { kind, reason: format!("status {status}, errorCode {error_code:?}") }
     }
 }
 

@@ -18,10 +18,7 @@ pub struct PushSender {
 impl PushSender {
     /// A provider without credentials is off. Credentials that cannot be used are an error.
     pub fn new(apns_config: &ApnsConfig, fcm_config: &FcmConfig) -> anyhow::Result<Self> {
-        Ok(Self {
-            apns: create_apns_client(apns_config)?,
-            fcm: create_fcm_client(fcm_config)?,
-        })
+        Ok(Self { apns: create_apns_client(apns_config)?, fcm: create_fcm_client(fcm_config)? })
     }
 
     pub fn list_enabled_providers(&self) -> Vec<PushProvider> {

@@ -33,11 +33,11 @@ pub struct ElementDownloader {
 }
 
 impl ElementDownloader {
-    pub fn new(database: DatabaseConnection, base_url: Url) -> reqwest::Result<Self> {
+    pub fn new(database: DatabaseConnection, base_url: &Url) -> reqwest::Result<Self> {
         Ok(Self {
             database,
             client: create_client_builder().build()?,
-            url: append_path(&base_url, &["NORAD", "elements", "gp.php"]),
+            url: append_path(base_url, &["NORAD", "elements", "gp.php"]),
         })
     }
 

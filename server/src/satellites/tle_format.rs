@@ -29,10 +29,7 @@ pub fn format_line1(omm: &Omm) -> anyhow::Result<String> {
 
 pub fn format_line2(omm: &Omm) -> anyhow::Result<String> {
     let mean_motion = omm.mean_motion;
-    ensure!(
-        mean_motion > 0.0,
-        "MEAN_MOTION {mean_motion} is not positive"
-    );
+    ensure!(mean_motion > 0.0, "MEAN_MOTION {mean_motion} is not positive");
     append_checksum(format!(
         "2 {} {:8.4} {:8.4} {} {:8.4} {:8.4} {:11.8}{:>5}",
         format_catalog_number(omm.norad_cat_id)?,
@@ -81,10 +78,7 @@ fn format_epoch(epoch: NaiveDateTime) -> anyhow::Result<String> {
     // Rounding first carries the last instant of a year into the next year.
     let epoch = epoch.duration_round(EPOCH_RESOLUTION)?;
     let year = epoch.year();
-    ensure!(
-        (1957..=2056).contains(&year),
-        "EPOCH year {year} is outside 1957 to 2056"
-    );
+    ensure!((1957..=2056).contains(&year), "EPOCH year {year} is outside 1957 to 2056");
     let day_fraction = (epoch.time() - NaiveTime::MIN).as_seconds_f64() / 86_400.0;
     let day_of_year = f64::from(epoch.ordinal()) + day_fraction;
     Ok(format!("{:02}{day_of_year:012.8}", year % 100))
@@ -92,21 +86,14 @@ fn format_epoch(epoch: NaiveDateTime) -> anyhow::Result<String> {
 
 /// Seven decimals without `0.`. CelesTrak truncates the eighth decimal of the OMM value.
 fn format_eccentricity(eccentricity: f64) -> anyhow::Result<String> {
-    ensure!(
-        (0.0..1.0).contains(&eccentricity),
-        "ECCENTRICITY {eccentricity} is outside [0, 1)"
-    );
+    ensure!((0.0..1.0).contains(&eccentricity), "ECCENTRICITY {eccentricity} is outside [0, 1)");
     Ok(format!("{:07}", (eccentricity * 1e8).round() as u32 / 10))
 }
 
 /// −0.00000167 becomes `-.00000167`.
 fn format_signed_fraction(value: f64) -> String {
     let magnitude = format!("{:.8}", value.abs());
-    format!(
-        "{}{}",
-        format_sign(value),
-        magnitude.trim_start_matches('0')
-    )
+    format!("{}{}", format_sign(value), magnitude.trim_start_matches('0'))
 }
 
 /// Five digits after an implied `0.`, then a one-digit exponent: 0.00015272 becomes ` 15272-3`.
@@ -115,9 +102,8 @@ fn format_exponential(value: f64) -> anyhow::Result<String> {
         return Ok(" 00000+0".to_owned());
     }
     let scientific = format!("{:.4e}", value.abs()).replace('.', "");
-    let (digits, exponent) = scientific
-        .split_once('e')
-        .with_context(|| format!("{value} is not finite"))?;
+    let (digits, exponent) =
+        scientific.split_once('e').with_context(|| format!("{value} is not finite"))?;
     let exponent = exponent.parse::<i32>()? + 1;
     Ok(format!("{}{digits}{exponent:+}", format_sign(value)))
 }

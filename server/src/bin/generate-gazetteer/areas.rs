@@ -94,10 +94,7 @@ impl AreaNames {
         let regions: Vec<Region> = read_dump_file(regions_path, REGION_COLUMNS)?;
         let countries: Vec<Country> = read_dump_file(countries_path, COUNTRY_COLUMNS)?;
         Ok(Self {
-            regions: regions
-                .into_iter()
-                .map(|region| (region.code.clone(), region))
-                .collect(),
+            regions: regions.into_iter().map(|region| (region.code.clone(), region)).collect(),
             countries: countries
                 .into_iter()
                 .map(|country| (country.iso2.clone(), country))

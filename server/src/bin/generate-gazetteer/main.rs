@@ -46,10 +46,7 @@ fn main() -> anyhow::Result<()> {
     let output_path = arguments.output;
     std::fs::write(&output_path, gazetteer.to_compressed_bytes()?)
         .with_context(|| format!("failed to write {output_path:?}"))?;
-    println!(
-        "Wrote {} places to {output_path:?}",
-        gazetteer.place_count()
-    );
+    println!("Wrote {} places to {output_path:?}", gazetteer.place_count());
     Ok(())
 }
 
@@ -64,10 +61,7 @@ fn read_dump_file<T: DeserializeOwned>(path: &Path, columns: &str) -> anyhow::Re
         .has_headers(false)
         .from_path(path)
         .and_then(|reader| {
-            reader
-                .into_records()
-                .map(|record| record?.deserialize(Some(&header)))
-                .collect()
+            reader.into_records().map(|record| record?.deserialize(Some(&header))).collect()
         })
         .with_context(|| format!("failed to read {path:?}"))
 }

@@ -52,9 +52,8 @@ impl PlaceRow {
         let region = area_names.find_region(&self.country_code, &self.admin1_code);
         let mut area_aliases = country.list_aliases();
         area_aliases.extend(region.and_then(Region::find_abbreviation).map(String::from));
-        let terrain_elevation_m = self
-            .terrain_elevation_m
-            .filter(|elevation| *elevation != UNKNOWN_TERRAIN_ELEVATION);
+        let terrain_elevation_m =
+            self.terrain_elevation_m.filter(|elevation| *elevation != UNKNOWN_TERRAIN_ELEVATION);
 
         Ok(SourcePlace {
             alternate_names: self.list_alternate_names(),
@@ -77,11 +76,7 @@ impl PlaceRow {
             || self.lat.abs() >= ALTERNATE_NAMES_MIN_LATITUDE_DEG
         {
             let alternate_names = self.alternate_names.split(',');
-            names.extend(
-                alternate_names
-                    .filter(|name| is_written_name(name))
-                    .map(String::from),
-            );
+            names.extend(alternate_names.filter(|name| is_written_name(name)).map(String::from));
         }
         names
     }
