@@ -1,7 +1,7 @@
 //! Suspends a provider during an outage.
 //!
 //! A push that times out is not repeated, so sending to every device during an outage would lose
-//! every alert. One failing device must not delay the others, so only a majority counts as an outage.
+//! every alert.
 
 use std::collections::HashMap;
 
@@ -11,6 +11,9 @@ use tracing::warn;
 
 use super::batch::PushAttempt;
 use crate::push::{PushErrorKind, PushProvider};
+
+/// Fewer failures may concern only those devices, which must not delay the alerts of the others.
+const MIN_OUTAGE_FAILURE_COUNT: usize = 10;
 
 #[derive(Default)]
 pub struct CircuitBreaker {
@@ -34,7 +37,8 @@ impl CircuitBreaker {
                 attempts.iter().filter(|attempt| attempt.push.address.provider == provider);
             let attempt_count = provider_attempts.clone().count();
             let delays: Vec<_> = provider_attempts.filter_map(get_outage_delay).collect();
-            if delays.len() > attempt_count / 2
+            if delays.len() >= MIN_OUTAGE_FAILURE_COUNT
+                && delays.len() > attempt_count / 2
                 && let Some(longest_delay) = delays.into_iter().max()
             {
                 let until = now + longest_delay;

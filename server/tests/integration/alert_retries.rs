@@ -79,9 +79,21 @@ async fn a_push_that_timed_out_is_not_sent_again() {
 }
 
 #[tokio::test]
-async fn a_few_refusals_do_not_delay_the_next_batch() {
-    let mut app = start_with_two_batches(3, &TestDevice::new_ios(BATCH_SIZE)).await;
-    assert_eq!(app.count_requests_per_poll([0, 15]).await, [BATCH_SIZE + 1, 3]);
+async fn a_minority_of_refusals_does_not_delay_the_next_batch() {
+    let mut app = start_with_two_batches(50, &TestDevice::new_ios(BATCH_SIZE)).await;
+    assert_eq!(app.count_requests_per_poll([0, 15]).await, [BATCH_SIZE + 1, 50]);
+}
+
+#[tokio::test]
+async fn one_refused_device_does_not_suspend_its_provider() {
+    let device = TestDevice::new_ios(1);
+    let mut app = TestApp::start_with_device(&device).await;
+    app.push.enqueue_refusal(&device, apns::build_refusal(500, "InternalServerError"));
+    app.dispatch_storm(0).await;
+
+    app.api.register_device(&TestDevice::new_ios(2)).await;
+
+    assert_eq!(app.count_requests_per_poll([5]).await, [1]);
 }
 
 #[tokio::test]
