@@ -14,6 +14,8 @@ use super::entities::registration;
 
 /// Keeps an insert under SQLite's limit of 32,766 bind variables.
 const INSERT_CHUNK_SIZE: usize = 1000;
+/// Registration ids per delete. API requests get the database connection between the chunks.
+const DELETE_CHUNK_SIZE: i64 = 10_000;
 
 /// One device's recorded storm level, by the start of the bin.
 pub type RecordedLevels = BTreeMap<DateTime<Utc>, u8>;
@@ -84,6 +86,15 @@ pub async fn delete_bins_before(
     connection: &impl ConnectionTrait,
     cutoff: DateTime<Utc>,
 ) -> Result<(), DbErr> {
-    Entity::delete_many().filter(Column::BinStart.lt(cutoff)).exec(connection).await?;
+    let max_id_query = Entity::find().select_only().expr(Column::RegistrationId.max());
+    let max_id: Option<i64> = max_id_query.into_tuple().one(connection).await?.flatten();
+    for chunk_index in 0..=max_id.unwrap_or(0) / DELETE_CHUNK_SIZE {
+        let first_id = chunk_index * DELETE_CHUNK_SIZE;
+        Entity::delete_many()
+            .filter(Column::RegistrationId.between(first_id, first_id + DELETE_CHUNK_SIZE - 1))
+            .filter(Column::BinStart.lt(cutoff))
+            .exec(connection)
+            .await?;
+    }
     Ok(())
 }
