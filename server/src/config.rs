@@ -4,7 +4,6 @@ use std::net::{IpAddr, SocketAddr};
 use std::num::NonZeroU32;
 use std::path::PathBuf;
 
-use clap::builder::NonEmptyStringValueParser;
 use clap::{Arg, Args, Parser, value_parser};
 use ipnet::IpNet;
 use reqwest::header::HeaderValue;
@@ -87,12 +86,12 @@ pub struct ApnsCredentials {
 
     /// Identifier of the APNs signing key
     #[arg(long = "apns-key-id", env = "OVALIS_APNS_KEY_ID", required = false)]
-    #[arg(value_parser = NonEmptyStringValueParser::new())]
+    #[arg(value_parser = parse_identifier)]
     pub key_id: String,
 
     /// Identifier of the Apple developer team
     #[arg(long = "apns-team-id", env = "OVALIS_APNS_TEAM_ID", required = false)]
-    #[arg(value_parser = NonEmptyStringValueParser::new())]
+    #[arg(value_parser = parse_identifier)]
     pub team_id: String,
 }
 
@@ -122,6 +121,14 @@ fn parse_http_url(text: &str) -> Result<Url, &'static str> {
         .ok()
         .filter(|url| matches!(url.scheme(), "http" | "https"))
         .ok_or("expected an absolute http or https URL")
+}
+
+fn parse_identifier(text: &str) -> Result<String, &'static str> {
+    let identifier = text.trim();
+    if identifier.is_empty() || !identifier.bytes().all(|byte| byte.is_ascii_alphanumeric()) {
+        return Err("expected ASCII letters and digits");
+    }
+    Ok(identifier.to_owned())
 }
 
 fn parse_network(text: &str) -> Result<IpNet, &'static str> {

@@ -30,7 +30,7 @@ pub async fn run_alert_job(
         let Some(bins) = shutdown.run_until_cancelled(poller.poll_bins(Utc::now())).await else {
             return;
         };
-        // Not cancelled from outside: the dispatcher stops between batches, so that no push is lost.
+        // Not cancelled here: the dispatcher stops between batches, so that no push is lost.
         if let Err(error) = dispatcher.send_due_alerts(&bins, Utc::now).await {
             error!(%error, "failed to dispatch storm alerts");
         }

@@ -8,5 +8,3 @@ mod message;
 mod rule;
 
 pub use self::dispatcher::{AlertDispatcher, BATCH_SIZE, MAX_CONCURRENT_PUSHES};
-pub use self::message::compose_message;
-pub use self::rule::{Decision, DueBin, StormAlert, evaluate_forecast};

@@ -12,14 +12,12 @@ const GRACE_PERIOD: TimeDelta = TimeDelta::hours(1);
 /// Bins that start within this time of each other belong to the same storm.
 const SAME_STORM_INTERVAL: TimeDelta = TimeDelta::hours(6);
 
-#[derive(Debug, Default, PartialEq)]
 pub struct Decision {
     /// The bins to record, whether or not there is an alert.
     pub due_bins: Vec<DueBin>,
     pub alert: Option<StormAlert>,
 }
 
-#[derive(Debug, PartialEq)]
 pub struct DueBin {
     pub start: DateTime<Utc>,
     pub level: u8,
@@ -27,7 +25,7 @@ pub struct DueBin {
     pub previous_level: Option<u8>,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq)]
+#[derive(Clone, Copy)]
 pub struct StormAlert {
     /// The first bin at the announced level.
     pub bin: KpBin,

@@ -6,8 +6,6 @@ mod poller;
 
 use chrono::{DateTime, TimeDelta, Utc};
 
-pub use self::kp_product::parse_kp_forecast;
-pub use self::outlook::parse_outlook;
 pub use self::poller::ForecastPoller;
 
 const BIN_DURATION: TimeDelta = TimeDelta::hours(3);

@@ -8,7 +8,9 @@ use tokio::sync::watch;
 use tracing::warn;
 use url::Url;
 
-use super::{KpBin, parse_kp_forecast, parse_outlook};
+use super::KpBin;
+use super::kp_product::parse_kp_forecast;
+use super::outlook::parse_outlook;
 use crate::http_client::{append_path, create_client_builder, read_text};
 
 /// A bin is cached while it starts within this time of now. Forecasts reach 75 hours ahead.

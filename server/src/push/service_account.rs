@@ -8,6 +8,7 @@ use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use reqwest::Client;
 use serde::Deserialize;
 use serde_json::json;
+use url::Url;
 
 use super::access_token::AccessToken;
 
@@ -27,7 +28,7 @@ struct KeyFile {
     project_id: String,
     client_email: String,
     private_key: String,
-    token_uri: String,
+    token_uri: Url,
 }
 
 #[derive(Deserialize)]
@@ -53,7 +54,7 @@ impl ServiceAccount {
     pub async fn request_access_token(&self, client: &Client) -> anyhow::Result<AccessToken> {
         let assertion = self.sign_assertion()?;
         let response: TokenResponse = client
-            .post(&self.key_file.token_uri)
+            .post(self.key_file.token_uri.clone())
             .form(&[("grant_type", JWT_BEARER_GRANT), ("assertion", &assertion)])
             .send()
             .await?

@@ -6,7 +6,8 @@ use sea_orm::{DatabaseConnection, DbErr};
 use tracing::{error, info};
 use url::Url;
 
-use super::{Tle, parse_omm_response};
+use super::Tle;
+use super::omm::parse_omm_response;
 use crate::database::element_groups::{claim_download, reschedule_download, save_tles};
 use crate::http_client::{append_path, create_client_builder, read_text};
 

@@ -13,7 +13,6 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 pub use self::downloader::ElementDownloader;
-pub use self::omm::parse_omm_response;
 
 /// A two-line element set.
 #[derive(Clone, Debug, PartialEq, Hash, Serialize, Deserialize, ToSchema)]

@@ -34,7 +34,7 @@ pub struct Omm {
     pub rev_at_epoch: u32,
 }
 
-/// Converts each record to a TLE. An invalid record is skipped, so that it hides no other satellite.
+/// Converts each record to a TLE. An invalid record is skipped, so that it hides no other one.
 pub fn parse_omm_response(text: &str) -> anyhow::Result<Vec<Tle>> {
     let records: Vec<Value> = serde_json::from_str(text).context("body is not a JSON array")?;
     let mut tles = Vec::new();
