@@ -1,6 +1,7 @@
 import { test as setup } from '@playwright/test';
 import { execSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { PROJECT_ROOT } from '@dev/commands/serverProcess';
@@ -9,7 +10,7 @@ import { TEST_PORT_OFFSET } from './environment';
 
 setup('export the dev entry for the browser', () => {
   // Metro caches in TMPDIR and does not key on inlined variables, so each offset needs its own.
-  const cacheDirectory = path.join(PROJECT_ROOT, `dev/.data/export-cache-${TEST_PORT_OFFSET}`);
+  const cacheDirectory = path.join(tmpdir(), `ovalis-export-${TEST_PORT_OFFSET}`);
   mkdirSync(cacheDirectory, { recursive: true });
 
   execSync('npx expo export dev --platform web', {
