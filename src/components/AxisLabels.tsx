@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { ChartLabel } from './ChartLabel';
 
-/** Larger labels would collide. A chart's text summary scales in full. */
-export const MAX_AXIS_FONT_SCALE = 1.2;
 const LABEL_WIDTH = 96;
 
 export interface AxisLabel {
@@ -17,14 +15,9 @@ export function AxisLabels({ labels }: { labels: readonly AxisLabel[] }) {
   return (
     <View aria-hidden style={styles.axis}>
       {labels.map(({ text, fraction }) => (
-        <AppText
-          key={fraction}
-          variant="caption"
-          maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
-          style={[styles.label, { left: `${fraction * 100}%` }]}
-        >
+        <ChartLabel key={fraction} style={[styles.label, { left: `${fraction * 100}%` }]}>
           {text}
-        </AppText>
+        </ChartLabel>
       ))}
     </View>
   );

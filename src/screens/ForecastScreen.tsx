@@ -1,20 +1,25 @@
+import { RefreshControl } from 'react-native';
+
 import { ScreenBackground } from '@/components/ScreenBackground';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { WordmarkBar } from '@/components/WordmarkBar';
 import { ForecastBadges } from '@/features/forecast/ForecastBadges';
+import { ForecastCards } from '@/features/forecast/ForecastCards';
 import { OfflineBanner } from '@/features/forecast/OfflineBanner';
 import { useFetchTimeText } from '@/features/forecast/useFetchTimeText';
+import { usePullToRefresh } from '@/features/forecast/usePullToRefresh';
 import { ObserverChip } from '@/features/observer/ObserverChip';
 
 export function ForecastScreen() {
   const fetchTimeText = useFetchTimeText();
+  const refreshControlProps = usePullToRefresh();
   return (
     <ScreenBackground>
       <WordmarkBar>
         <ObserverChip />
       </WordmarkBar>
-      <ScreenScrollView>
+      <ScreenScrollView refreshControl={<RefreshControl {...refreshControlProps} />}>
         <ScreenTitle
           overline={fetchTimeText ? `Updated ${fetchTimeText}` : 'Next 3 days'}
           title="Forecast"
@@ -22,6 +27,7 @@ export function ForecastScreen() {
           <ForecastBadges />
         </ScreenTitle>
         <OfflineBanner />
+        <ForecastCards />
       </ScreenScrollView>
     </ScreenBackground>
   );

@@ -46,7 +46,12 @@ export const forecastSlice = createSlice({
       state.isRefreshing = false;
     },
     storeKpForecast(state, action: PayloadAction<KpForecastBin[]>) {
-      state.cache.bins = mergeBins(state.cache.bins, action.payload);
+      // Staleness counts from the last successful fetch, also for a bin that the response omits.
+      const [{ fetchedAt }] = action.payload;
+      state.cache.bins = mergeBins(state.cache.bins, action.payload).map((bin) => ({
+        ...bin,
+        fetchedAt,
+      }));
       state.isOffline = false;
     },
     recordKpFailure(state) {

@@ -7,6 +7,7 @@ export const MAX_KP = 9;
 
 /** The lowest Kp of G1 to G5, in thirds. NOAA's "Kp 5" includes 5− (4.67); only 9.00 is G5. */
 const STORM_LEVEL_MIN_THIRDS = [14, 17, 20, 23, 27];
+export const MIN_STORM_KP = STORM_LEVEL_MIN_THIRDS[0] / 3;
 
 export function getStormLevel(kp: number): StormLevel {
   const thirds = Math.round(kp * 3);

@@ -13,11 +13,16 @@ export function formatPosition({ lat, lon }: GeoPosition): string {
   return `${latText}, ${lonText}`;
 }
 
+export function convertDistance(distanceKm: number, units: Units): { value: number; unit: string } {
+  return units === 'metric'
+    ? { value: distanceKm, unit: 'km' }
+    : { value: distanceKm / KM_PER_MILE, unit: 'mi' };
+}
+
 /** For example "1,240 km" or "771 mi". */
 export function formatDistance(distanceKm: number, units: Units): string {
-  return units === 'metric'
-    ? `${formatNumber(distanceKm)} km`
-    : `${formatNumber(distanceKm / KM_PER_MILE)} mi`;
+  const { value, unit } = convertDistance(distanceKm, units);
+  return `${formatNumber(value)} ${unit}`;
 }
 
 /** The nearest of the 16 compass points, for example "NNE". */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { CardHeader } from '@/components/CardHeader';
 import type { Observer } from '@/domain/stations/station';
 import { useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
@@ -29,12 +30,9 @@ export function TonightCard({ observer }: { observer: Observer }) {
         end={{ x: 0.5, y: 0.9 }}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.header}>
-        <AppText variant="overline" role="heading">
-          {night.zoneName ? `${night.name} · ${night.zoneName}` : night.name}
-        </AppText>
+      <CardHeader title={night.title}>
         <ChancePill chance={night.chance} />
-      </View>
+      </CardHeader>
       <View style={styles.answer}>
         <AppText variant="headline">{night.headline}</AppText>
         <AppText color="textSecondary">{night.detail}</AppText>
@@ -45,12 +43,5 @@ export function TonightCard({ observer }: { observer: Observer }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
   answer: { gap: spacing.xs, marginBottom: spacing.xs },
 });

@@ -16,6 +16,8 @@ export interface FormattedNight extends NightForecast, NightText {
   timeZone: string;
   /** Null when the device's clock shows the same time. */
   zoneName: string | null;
+  /** `name` with `zoneName`: "Tonight · AKST" */
+  title: string;
 }
 
 /** Recomputed every 5 minutes and when a Kp value changes. */
@@ -53,10 +55,8 @@ function haveEqualKp(first: KpForecastBin[], second: KpForecastBin[]): boolean {
 }
 
 function addNightText(night: NightForecast, formatter: TimeFormatter): FormattedNight {
-  return {
-    ...night,
-    ...formatNight(night, formatter),
-    timeZone: formatter.timeZone,
-    zoneName: formatter.formatZoneName(night.solarMidnightMs),
-  };
+  const text = formatNight(night, formatter);
+  const zoneName = formatter.formatZoneName(night.solarMidnightMs);
+  const title = zoneName ? `${text.name} · ${zoneName}` : text.name;
+  return { ...night, ...text, timeZone: formatter.timeZone, zoneName, title };
 }
