@@ -1,3 +1,4 @@
+import type { TwilightPhase } from '@/domain/astronomy/twilight';
 import { getStormLevel } from '@/domain/forecast/kp';
 import type { StormLevel } from '@/domain/forecast/types';
 
@@ -5,6 +6,14 @@ import type { ColorName } from './palettes';
 
 /** 4− on the scale of thirds, which NOAA calls "active". */
 const MIN_ACTIVE_KP = 3.66;
+
+export const TWILIGHT_COLOR_NAMES: Record<TwilightPhase, ColorName> = {
+  day: 'phaseDay',
+  civil: 'phaseCivil',
+  nautical: 'phaseNautical',
+  astronomical: 'phaseAstronomical',
+  night: 'phaseNight',
+};
 
 /** Appends an alpha channel to a "#RRGGBB" `color`; `opacity` runs from 0 to 1. */
 export function addOpacity(color: string, opacity: number): string {

@@ -22,6 +22,13 @@ export const defaultPalette = {
   sun: '#FFC857',
   moon: '#E4E8F2',
 
+  /** The sky on a chart or dial, for each phase of twilight. */
+  phaseDay: '#2F619C',
+  phaseCivil: '#264A82',
+  phaseNautical: '#1A3264',
+  phaseAstronomical: '#112046',
+  phaseNight: '#070E26',
+
   kpBoundary: '#4ADE9B',
   satellite: '#78C8FF',
   zhangPaxton: '#B08CFF',
@@ -61,6 +68,12 @@ export const nightVisionPalette: Palette = {
 
   sun: '#F03428',
   moon: '#C2281E',
+
+  phaseDay: '#470A07',
+  phaseCivil: '#370705',
+  phaseNautical: '#280504',
+  phaseAstronomical: '#190302',
+  phaseNight: '#080000',
 
   kpBoundary: '#F03428',
   satellite: '#C2281E',

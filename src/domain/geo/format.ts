@@ -30,3 +30,8 @@ export function formatCompassPoint(azimuthDeg: number): string {
   const sectorDeg = 360 / COMPASS_POINTS.length;
   return COMPASS_POINTS[Math.floor(normalizeAzimuth(azimuthDeg + sectorDeg / 2) / sectorDeg)];
 }
+
+/** For example "24° NNE". */
+export function formatAzimuth(azimuthDeg: number): string {
+  return `${normalizeAzimuth(Math.round(azimuthDeg))}°\u00a0${formatCompassPoint(azimuthDeg)}`;
+}

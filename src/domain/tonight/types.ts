@@ -36,6 +36,8 @@ export interface ViewingWindow extends TimeRange {
   moonlight: Moonlight | null;
 }
 
+export type ViewingAdvice = Pick<ViewingWindow, 'chance' | 'strength' | 'direction'>;
+
 export type NightOutcome =
   | { kind: 'window'; window: ViewingWindow }
   | { kind: 'noDarkness' }

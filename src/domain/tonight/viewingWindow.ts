@@ -1,6 +1,12 @@
 import { AURORA_CHANCES, type AuroraEstimate, type ViewingConditions } from './chance';
 import { getNextStepTime } from './nightTimes';
-import type { AuroraStrength, LookDirection, Moonlight, ViewingWindow } from './types';
+import type {
+  AuroraStrength,
+  LookDirection,
+  Moonlight,
+  ViewingAdvice,
+  ViewingWindow,
+} from './types';
 import { convertToHorizontalPosition } from '../astronomy/frames';
 import { getMoonIlluminatedFraction } from '../astronomy/moon';
 import { findRiseSetEvents, isAboveHorizon } from '../astronomy/riseSet';
@@ -33,8 +39,8 @@ export function findViewingWindow(
   const peak = steps.reduce((best, step) =>
     isBetterEstimate(step.estimate, best.estimate) ? step : best,
   );
-  const { chance, flux } = peak.estimate;
-  if (chance === 'none') return null;
+  const advice = getViewingAdvice(position, peak);
+  if (!advice) return null;
 
   const peakMs = peak.conditions.timeMs;
   const timesMs = steps
@@ -49,11 +55,16 @@ export function findViewingWindow(
     endMs,
     isInProgress: startMs === nowMs,
     peakMs,
-    chance,
-    strength: classifyStrength(flux),
-    direction: getLookDirection(position, peak),
+    ...advice,
     moonlight: getMoonlight(position, startMs, endMs),
   };
+}
+
+/** Where to look during `step`, and for what. Null when it has no chance. */
+export function getViewingAdvice(position: GeoPosition, step: EstimatedStep): ViewingAdvice | null {
+  const { chance, flux } = step.estimate;
+  if (chance === 'none') return null;
+  return { chance, strength: classifyStrength(flux), direction: getLookDirection(position, step) };
 }
 
 function isBetterEstimate(candidate: AuroraEstimate, best: AuroraEstimate): boolean {

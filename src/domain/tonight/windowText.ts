@@ -1,4 +1,10 @@
-import type { AuroraStrength, LookDirection, Moonlight, ViewingWindow } from './types';
+import type {
+  AuroraStrength,
+  LookDirection,
+  Moonlight,
+  ViewingAdvice,
+  ViewingWindow,
+} from './types';
 import type { TimeFormatter } from '../time/timeFormatter';
 
 /** Four points are enough, because an auroral arc spans half the horizon. */
@@ -30,7 +36,7 @@ export function formatLookDirection({ isOverhead, azimuthDeg }: LookDirection): 
 }
 
 /** For example "Look low in the north for a faint glow." */
-export function formatLookSentence({ chance, direction, strength }: ViewingWindow): string {
+export function formatLookSentence({ chance, direction, strength }: ViewingAdvice): string {
   const isLow = direction.elevationDeg < MAX_LOW_ELEVATION_DEG;
   const directionText = `${isLow ? 'low in the ' : ''}${formatLookDirection(direction)}`;
   return chance === 'low'

@@ -1,0 +1,66 @@
+import { useId } from 'react';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
+
+import type { SkyBand } from '@/domain/aurora/skyOval';
+
+import { createCirclePathData, createSkyPathData } from './plotGeometry';
+
+/** Relative stroke widths. Stacked, they imitate a blur, whose strength differs by platform. */
+const FADE_WIDTHS = [1, 0.86, 0.73, 0.61, 0.5, 0.4, 0.31, 0.23, 0.15, 0.08];
+
+interface GlowingBandProps {
+  band: SkyBand;
+  horizonRadius: number;
+  color: string;
+  opacity: number;
+  /** `oval` has a bright equatorward edge; `patch` has two ends, which fade out as well. */
+  variant: 'oval' | 'glow' | 'patch';
+}
+
+export function GlowingBand({ band, horizonRadius, color, opacity, variant }: GlowingBandProps) {
+  const id = useId();
+  const area = `${createSkyPathData([band.polygon], horizonRadius)}Z`;
+  const equatorwardEdge = createSkyPathData(band.equatorwardEdges, horizonRadius);
+  const outline =
+    variant === 'patch'
+      ? area
+      : equatorwardEdge + createSkyPathData(band.polewardEdges, horizonRadius);
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Defs>
+        <ClipPath id={`${id}-inside`}>
+          <Path d={area} />
+        </ClipPath>
+        <ClipPath id={`${id}-outside`}>
+          <Path d={createCirclePathData(2 * horizonRadius) + area} clipRule="evenodd" />
+        </ClipPath>
+      </Defs>
+      <Path d={area} fill={color} fillOpacity={opacity} />
+      <G clipPath={`url(#${id}-outside)`} clipRule="evenodd" stroke={color}>
+        <FadingStroke pathData={outline} width={0.22 * horizonRadius} opacity={opacity} />
+      </G>
+      {variant === 'oval' && (
+        <G stroke={color}>
+          <G clipPath={`url(#${id}-inside)`}>
+            <FadingStroke pathData={equatorwardEdge} width={0.3 * horizonRadius} opacity={0.4} />
+          </G>
+          <Path d={equatorwardEdge} strokeWidth={1.5} />
+        </G>
+      )}
+    </G>
+  );
+}
+
+interface FadingStrokeProps {
+  pathData: string;
+  width: number;
+  /** Reached on the centre line. */
+  opacity: number;
+}
+
+function FadingStroke({ pathData, width, opacity }: FadingStrokeProps) {
+  const layerOpacity = 1 - (1 - opacity) ** (1 / FADE_WIDTHS.length);
+  return FADE_WIDTHS.map((fraction) => (
+    <Path key={fraction} d={pathData} strokeWidth={fraction * width} strokeOpacity={layerOpacity} />
+  ));
+}
