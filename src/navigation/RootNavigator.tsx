@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CompassScreen } from '@/screens/CompassScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { TabNavigator } from './TabNavigator';
@@ -21,6 +22,7 @@ export function RootNavigator() {
     <NavigationContainer theme={{ ...DarkTheme, colors: navigationColors }}>
       <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Compass" component={CompassScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { ForecastScreen } from '@/screens/ForecastScreen';
+import { SkyScreen } from '@/screens/SkyScreen';
 import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
@@ -52,6 +53,7 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Forecast" component={ForecastScreen} />
+      <Tab.Screen name="Sky" component={SkyScreen} />
     </Tab.Navigator>
   );
 }
