@@ -5,6 +5,7 @@ import { FakePushGateway } from '@dev/FakePushGateway';
 
 import { FakeForecastClient } from './FakeForecastClient';
 import { FakeMotionSensor } from './FakeMotionSensor';
+import { FakeNotifications } from './FakeNotifications';
 import { FakePlaceSearch } from './FakePlaceSearch';
 import { FakeStorage } from './FakeStorage';
 import { fileAssetReader } from './fileAssetReader';
@@ -29,8 +30,10 @@ export function createFakeServices(overrides = {}) {
       requestPosition: jest.fn(async () => ({ status: 'denied' })),
     },
     motionSensor: new FakeMotionSensor(),
+    notifications: new FakeNotifications(),
     placeSearch: new FakePlaceSearch(),
     pushGateway: new FakePushGateway(),
+    secureStorage: new FakeStorage(),
     storage: new FakeStorage(),
     tleClient: { fetchTles: jest.fn(async () => []) },
     ...overrides,

@@ -8,6 +8,7 @@ import { randomUUID } from 'expo-crypto';
 import { browserAssetReader } from './assetReader';
 import { browserLinks } from './links';
 import { browserMotionSensor } from './motionSensor';
+import { browserNotifications } from './notifications';
 import { version } from '../../package.json';
 import type { DevEnvironment } from '../environment';
 import { DEV_PORTS } from '../ports';
@@ -25,6 +26,8 @@ export const environment: DevEnvironment = {
     locale: deviceLocale,
     locator: deviceLocator,
     motionSensor: browserMotionSensor,
+    notifications: browserNotifications,
+    secureStorage: deviceStorage,
     storage: deviceStorage,
   },
   nativeViews: {

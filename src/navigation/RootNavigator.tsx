@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { CompassScreen } from '@/screens/CompassScreen';
+import { CreditsScreen } from '@/screens/CreditsScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +25,8 @@ export function RootNavigator() {
       <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Compass" component={CompassScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

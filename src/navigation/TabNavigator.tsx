@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
+import { useNotificationEvents } from '@/features/alerts/useNotificationEvents';
 import { ForecastScreen } from '@/screens/ForecastScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SkyScreen } from '@/screens/SkyScreen';
 import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
@@ -28,6 +30,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useNotificationEvents();
   return (
     <Tab.Navigator
       screenLayout={renderScreenLayout}
@@ -54,6 +57,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Forecast" component={ForecastScreen} />
       <Tab.Screen name="Sky" component={SkyScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -25,6 +25,8 @@ export type StackParamList = {
   /** Opens tracking `object` when one is given. */
   SkyView: { object: SkyObject } | undefined;
   ObjectDetail: { object: SkyObject };
+  Privacy: undefined;
+  Credits: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

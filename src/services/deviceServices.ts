@@ -9,6 +9,8 @@ import { deviceLinks } from './links';
 import { deviceLocale } from './locale';
 import { deviceLocator } from './locator';
 import { deviceMotionSensor } from './motionSensor';
+import { deviceNotifications } from './notifications';
+import { deviceSecureStorage } from './secureStorage';
 import type { DeviceServices } from './services';
 
 export const deviceServices: DeviceServices = {
@@ -21,5 +23,7 @@ export const deviceServices: DeviceServices = {
   locale: deviceLocale,
   locator: deviceLocator,
   motionSensor: deviceMotionSensor,
+  notifications: deviceNotifications,
+  secureStorage: deviceSecureStorage,
   storage: deviceStorage,
 };

@@ -10,6 +10,7 @@ import type { Links } from './links';
 import type { Locale } from './locale';
 import type { Locator } from './locator';
 import type { MotionSensor } from './motionSensor';
+import type { Notifications } from './notifications';
 
 export interface HttpServices {
   forecastClient: ForecastClient;
@@ -31,6 +32,9 @@ export interface Services extends HttpServices {
   locale: Locale;
   locator: Locator;
   motionSensor: MotionSensor;
+  notifications: Notifications;
+  /** Encrypted, and never restored to another phone. */
+  secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
 }
 

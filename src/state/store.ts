@@ -7,6 +7,8 @@ import {
 
 import type { Services } from '@/services/services';
 
+import { alertsSlice } from './alerts';
+import { createAlertsMiddleware } from './alertsSync';
 import { clockSlice } from './clock';
 import { forecastSlice } from './forecast';
 import { locationSlice } from './location';
@@ -16,6 +18,7 @@ import { stationsSlice } from './stations';
 import { storageFaultsSlice } from './storageFaults';
 
 export const rootReducer = combineSlices(
+  alertsSlice,
   clockSlice,
   forecastSlice,
   locationSlice,
@@ -35,7 +38,7 @@ export function createStore(services: Services, preloadedState: RootState) {
         // Both checks walk every cached bin and element set on each action.
         immutableCheck: false,
         serializableCheck: { ignoreState: true },
-      }),
+      }).prepend(createAlertsMiddleware()),
   });
 }
 

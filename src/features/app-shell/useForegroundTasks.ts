@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useIsAppActive } from '@/components/useIsAppActive';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
+import { refreshAlerts } from '@/state/alertsSync';
 import { syncClock } from '@/state/clock';
 import { refreshForecast } from '@/state/forecast';
 import { useAppDispatch } from '@/state/hooks';
@@ -24,6 +25,7 @@ export function useForegroundTasks(): void {
 
     dispatch(syncClock());
     refreshData();
+    void dispatch(refreshAlerts());
     const clockTimer = setInterval(() => dispatch(syncClock()), CLOCK_INTERVAL_MS);
     const refreshTimer = setInterval(refreshData, REFRESH_INTERVAL_MS);
     return () => {

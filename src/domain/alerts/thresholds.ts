@@ -1,0 +1,49 @@
+import type { StormThreshold } from '../settings/settings';
+
+interface ThresholdOption {
+  level: StormThreshold;
+  name: string;
+  kp: number;
+  /** Places near the equatorward limit of sightings. */
+  reach: string;
+  frequency: string;
+}
+
+/** NOAA's G scale, which counts 900, 360, 130, 60 and 4 storm days per 11-year solar cycle. */
+export const THRESHOLD_OPTIONS: readonly ThresholdOption[] = [
+  {
+    level: 1,
+    name: 'Minor',
+    kp: 5,
+    reach: 'Scotland, Maine, Tasmania',
+    frequency: 'About 80 days a year',
+  },
+  {
+    level: 2,
+    name: 'Moderate',
+    kp: 6,
+    reach: 'Denmark, Idaho, Otago',
+    frequency: 'About 30 days a year',
+  },
+  {
+    level: 3,
+    name: 'Strong',
+    kp: 7,
+    reach: 'Wales, Illinois, Melbourne',
+    frequency: 'About 12 days a year',
+  },
+  {
+    level: 4,
+    name: 'Severe',
+    kp: 8,
+    reach: 'Belgium, Alabama, Canberra',
+    frequency: 'About 5 days a year',
+  },
+  {
+    level: 5,
+    name: 'Extreme',
+    kp: 9,
+    reach: 'Spain, Florida, Queensland',
+    frequency: 'About 4 days in 11 years',
+  },
+];

@@ -1,0 +1,165 @@
+import { SECOND_MS } from '@/domain/time/duration';
+import { FakeStorage } from '@test/FakeStorage';
+import { createFakeServices } from '@test/createFakeServices';
+
+import { selectAlertFailure, selectAlertStatus } from './alerts';
+import { refreshAlerts } from './alertsSync';
+import { dismissNotice, selectNotice } from './notice';
+import { loadStore } from './persistence/loadStore';
+import { updateSettings } from './settings';
+
+const ENABLED = { settings: { alertsEnabled: true } };
+const FAILURE_NOTICE = 'Could not update your storm alerts. Settings has the details.';
+
+let services;
+let store;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  services = createFakeServices();
+  jest.spyOn(services.pushGateway, 'register');
+  jest.spyOn(services.pushGateway, 'unregister');
+});
+
+async function dispatchAction(action) {
+  store.dispatch(action);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+/** Secure storage and the server keep their content from an earlier launch. */
+async function launchStore(stored = {}) {
+  services.storage = new FakeStorage(stored);
+  store = await loadStore(services);
+  await dispatchAction(refreshAlerts());
+}
+
+const setAlertsEnabled = (alertsEnabled) => dispatchAction(updateSettings({ alertsEnabled }));
+const listRegistrations = () => [...services.pushGateway.registrations.values()];
+
+describe('before alerts are first turned on', () => {
+  test('nothing is sent to the server or the push service', async () => {
+    await launchStore();
+    await dispatchAction(updateSettings({ stormThreshold: 3 }));
+    expect(services.pushGateway.register).not.toHaveBeenCalled();
+    expect(services.pushGateway.unregister).not.toHaveBeenCalled();
+    expect(services.notifications.fetchPushToken).not.toHaveBeenCalled();
+  });
+
+  test('no device ID exists', async () => {
+    await launchStore();
+    expect(services.secureStorage.items.size).toBe(0);
+  });
+});
+
+describe('the device ID', () => {
+  test('is the same after a restart', async () => {
+    await launchStore(ENABLED);
+    await launchStore(ENABLED);
+    expect(listRegistrations()).toHaveLength(1);
+  });
+
+  test('is in neither the store nor ordinary storage', async () => {
+    await launchStore(ENABLED);
+    const [deviceId] = services.pushGateway.registrations.keys();
+    expect(JSON.stringify([store.getState(), ...services.storage.items])).not.toContain(deviceId);
+  });
+
+  test('is not sent when it cannot be stored', async () => {
+    services.secureStorage.isFull = true;
+    await launchStore(ENABLED);
+    expect(listRegistrations()).toEqual([]);
+    expect(selectAlertFailure(store.getState())).toBe('noSecureStorage');
+  });
+});
+
+describe('permission', () => {
+  test('is not requested at launch', async () => {
+    await launchStore(ENABLED);
+    expect(services.notifications.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('is requested each time alerts turn on', async () => {
+    await launchStore();
+    for (const alertsEnabled of [true, false, true]) await setAlertsEnabled(alertsEnabled);
+    expect(services.notifications.requestPermission).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('requests', () => {
+  test('an unrelated setting sends nothing', async () => {
+    await launchStore(ENABLED);
+    await dispatchAction(updateSettings({ nightVision: true }));
+    expect(services.pushGateway.register).toHaveBeenCalledTimes(1);
+  });
+
+  test('changes during a request wait for it, and only the latest is sent', async () => {
+    services.pushGateway.mode = 'slow';
+    await launchStore(ENABLED);
+    await dispatchAction(updateSettings({ stormThreshold: 2 }));
+    await dispatchAction(updateSettings({ stormThreshold: 4 }));
+    await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
+    const { calls } = services.pushGateway.register.mock;
+    expect(calls.map(([, , threshold]) => threshold)).toEqual([1, 4]);
+  });
+
+  test('the confirmation of an older request leaves a newer change pending', async () => {
+    await launchStore();
+    services.pushGateway.mode = 'slow';
+    services.pushGateway.register.mockResolvedValueOnce();
+    store.dispatch(updateSettings({ alertsEnabled: true }));
+    await dispatchAction(updateSettings({ stormThreshold: 2 }));
+    expect(selectAlertStatus(store.getState())).toBe('pending');
+  });
+
+  test('the token fetch times out after 10 seconds', async () => {
+    services.notifications.fetchPushToken.mockReturnValue(new Promise(() => {}));
+    await launchStore(ENABLED);
+    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+    expect(selectAlertFailure(store.getState())).toBe('noPushToken');
+  });
+
+  test('a refresh restores a registration that the server lost', async () => {
+    await launchStore(ENABLED);
+    services.pushGateway.registrations.clear();
+    await dispatchAction(refreshAlerts());
+    expect(listRegistrations()).toHaveLength(1);
+  });
+
+  test('a reinstall that kept the device ID removes the old registration', async () => {
+    await launchStore(ENABLED);
+    await launchStore();
+    expect(listRegistrations()).toEqual([]);
+  });
+});
+
+describe('notices', () => {
+  test('a denied permission is reported', async () => {
+    services.notifications.promptResult = 'denied';
+    await launchStore();
+    await setAlertsEnabled(true);
+    expect(selectNotice(store.getState())).toMatch('until you allow notifications');
+  });
+
+  test('a failed opt-out is reported', async () => {
+    await launchStore(ENABLED);
+    services.pushGateway.mode = 'unreachable';
+    await setAlertsEnabled(false);
+    expect(selectNotice(store.getState())).toBe(FAILURE_NOTICE);
+  });
+
+  test('a routine registration that keeps failing is reported once', async () => {
+    services.pushGateway.mode = 'unreachable';
+    await launchStore(ENABLED);
+    expect(selectNotice(store.getState())).toBe(FAILURE_NOTICE);
+    await dispatchAction(dismissNotice());
+    await dispatchAction(refreshAlerts());
+    expect(selectNotice(store.getState())).toBeNull();
+  });
+
+  test('an offline launch with alerts off reports nothing', async () => {
+    await launchStore(ENABLED);
+    services.pushGateway.mode = 'unreachable';
+    await launchStore();
+    expect(selectNotice(store.getState())).toBeNull();
+  });
+});
