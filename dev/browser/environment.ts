@@ -5,6 +5,7 @@ import { deviceLocale } from '@/services/locale';
 import { deviceLocator } from '@/services/locator';
 import { randomUUID } from 'expo-crypto';
 
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserAssetReader } from './assetReader';
 import { browserLinks } from './links';
 import { browserMotionSensor } from './motionSensor';
@@ -31,6 +32,7 @@ export const environment: DevEnvironment = {
     storage: deviceStorage,
   },
   nativeViews: {
+    DatePicker: BrowserDatePicker,
     MapPicker: null,
   },
   upstreamUrl,

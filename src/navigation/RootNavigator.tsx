@@ -1,9 +1,11 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CamerasScreen } from '@/screens/CamerasScreen';
 import { CompassScreen } from '@/screens/CompassScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { SunMoonScreen } from '@/screens/SunMoonScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { TabNavigator } from './TabNavigator';
@@ -11,6 +13,9 @@ import { renderScreenLayout } from './renderScreenLayout';
 import type { StackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
+
+/** For screens with sideways drags: from iOS 26, a swipe anywhere would otherwise go back. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
   const { colors } = useTheme();
@@ -24,9 +29,11 @@ export function RootNavigator() {
     <NavigationContainer theme={{ ...DarkTheme, colors: navigationColors }}>
       <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Compass" component={CompassScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Compass" component={CompassScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="SunMoon" component={SunMoonScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="Cameras" component={CamerasScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,23 +2,30 @@ import type { SkyAurora, SkySnapshot } from './skySnapshot';
 import { formatSkyDirection } from '../astronomy/bodyText';
 import { formatCompassPoint, formatDistance } from '../geo/format';
 import type { Units } from '../settings/settings';
-import { formatInstantHeadline, type InstantHeadline, STATUS_LABELS } from '../tonight/instantText';
-import { formatLookSentence } from '../tonight/windowText';
+import {
+  CHANCE_LABELS,
+  formatInstantHeadline,
+  formatStatusCaveat,
+  type InstantHeadline,
+} from '../tonight/instantText';
+import { formatLookSentence, MAX_LOW_ELEVATION_DEG } from '../tonight/windowText';
 
 /** The chance, then the status and where to look. Without a chance, where the oval is. */
 export function formatCompassHeadline(aurora: SkyAurora, units: Units): InstantHeadline {
-  const { title, detail } = formatInstantHeadline(aurora);
   const direction = aurora.advice
     ? formatLookSentence(aurora.advice)
     : formatEdgeSentence(aurora, units);
-  return { title, detail: `${detail}. ${direction}`.trim() };
+  return {
+    title: CHANCE_LABELS[aurora.chance],
+    detail: `${formatStatusPhrase(aurora)}. ${direction}`.trim(),
+  };
 }
 
 /** The contents of the sky plot, for a screen reader. */
 export function formatPlotSummary({ aurora, sun, moon }: SkySnapshot, units: Units): string {
   return [
     'Sky plot.',
-    aurora && `Oval: ${STATUS_LABELS[aurora.status]}.`,
+    aurora && `${formatStatusPhrase(aurora)}.`,
     aurora && formatEdgeSentence(aurora, units),
     aurora?.cusp && 'The cusp is above the horizon.',
     `Sun ${formatSkyDirection(sun)}.`,
@@ -26,6 +33,18 @@ export function formatPlotSummary({ aurora, sun, moon }: SkySnapshot, units: Uni
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** The status `onHorizon` lasts until the band reaches the zenith, so a high band gets its height. */
+function formatStatusPhrase(aurora: SkyAurora): string {
+  const elevationsDeg = aurora.band?.polygon.map(({ elevationDeg }) => elevationDeg) ?? [];
+  const topDeg = Math.round(Math.max(0, ...elevationsDeg));
+  if (aurora.status !== 'onHorizon' || topDeg < MAX_LOW_ELEVATION_DEG) {
+    return formatInstantHeadline(aurora).detail;
+  }
+  const phrase = `Oval reaches ${topDeg}° up in the ${formatCompassPoint(aurora.nearestEdge.bearingDeg)}`;
+  const caveat = formatStatusCaveat(aurora);
+  return caveat ? `${phrase}, but ${caveat}` : phrase;
 }
 
 function formatEdgeSentence({ status, nearestEdge }: SkyAurora, units: Units): string {

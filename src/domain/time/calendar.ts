@@ -26,3 +26,18 @@ export function getDayRange(date: CalendarDate, timeZone: string): TimeRange {
 export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;
 }
+
+/** 29 February becomes the 28th in a common year. */
+export function addYears(date: CalendarDate, yearCount: number): CalendarDate {
+  return moment.utc(date).add(yearCount, 'years').format(DATE_FORMAT);
+}
+
+/** The instant at which clocks in `timeZone` show `hour` on `date`; 24 is the next midnight. */
+export function getTimeAtHour(date: CalendarDate, hour: number, timeZone: string): number {
+  return moment.tz(date, timeZone).hour(hour).valueOf();
+}
+
+/** For example "Thu 21 Oct 2027". */
+export function formatCalendarDate(date: CalendarDate): string {
+  return moment.utc(date).format('ddd D MMM YYYY');
+}

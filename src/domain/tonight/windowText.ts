@@ -9,7 +9,7 @@ import type { TimeFormatter } from '../time/timeFormatter';
 
 /** Four points are enough, because an auroral arc spans half the horizon. */
 const DIRECTION_NAMES = ['north', 'east', 'south', 'west'];
-const MAX_LOW_ELEVATION_DEG = 15;
+export const MAX_LOW_ELEVATION_DEG = 15;
 
 const MAX_THIN_MOON_FRACTION = 0.25;
 const MIN_BRIGHT_MOON_FRACTION = 0.7;

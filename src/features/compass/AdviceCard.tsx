@@ -79,7 +79,7 @@ function getMissingKpReason(hasForecast: boolean, isRefreshing: boolean): string
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  card: { gap: 0, paddingTop: spacing.sm, paddingBottom: 2 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   // Two lines are reserved so that the scrubber does not move under the finger.
-  detailRow: { flexDirection: 'row', alignItems: 'center', minHeight: 2 * DETAIL_LINE_HEIGHT },
+  detailRow: { flexDirection: 'row', minHeight: 2 * DETAIL_LINE_HEIGHT, marginTop: 2 },
   detail: { flex: 1, fontSize: 13, lineHeight: DETAIL_LINE_HEIGHT },
   retry: { marginRight: -spacing.sm },
 });

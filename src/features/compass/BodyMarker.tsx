@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { MoonPhaseIcon } from '@/components/MoonPhaseIcon';
+import { SunOrMoonIcon } from '@/components/SunOrMoonIcon';
 import { isBelowHorizon, type SunOrMoon } from '@/domain/astronomy/bodyText';
 import type { SkySnapshot } from '@/domain/compass/skySnapshot';
 import { createThemedStyles } from '@/theme/ThemeContext';
@@ -21,11 +20,12 @@ export function BodyMarker({ body, snapshot, size }: BodyMarkerProps) {
   const iconSize = Math.round(isBelow ? 0.55 * size : size);
   return (
     <View style={isBelow && [styles.ring, { width: 0.85 * size, height: 0.85 * size }]}>
-      {body === 'sun' ? (
-        <Icon name="sunny" size={iconSize} color="sun" />
-      ) : (
-        <MoonPhaseIcon observer={snapshot.position} timeMs={snapshot.timeMs} size={iconSize} />
-      )}
+      <SunOrMoonIcon
+        body={body}
+        observer={snapshot.position}
+        timeMs={snapshot.timeMs}
+        size={iconSize}
+      />
     </View>
   );
 }

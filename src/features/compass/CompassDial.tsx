@@ -10,6 +10,7 @@ import { formatCompassPoint } from '@/domain/geo/format';
 import { useAppSelector } from '@/state/hooks';
 import { selectUnits } from '@/state/settings';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { addOpacity } from '@/theme/colors';
 import { fontFamilies } from '@/theme/tokens';
 
 import { BodyMarker } from './BodyMarker';
@@ -19,7 +20,7 @@ import { SkyDisc } from './SkyDisc';
 import { layOutDialLabels, MARKER_RADIUS } from './dialLayout';
 import { getPolarPoint, projectDirection } from './plotGeometry';
 
-const BEZEL_WIDTH = 32;
+const BEZEL_WIDTH = 31;
 /** From the horizon to a compass point's centre. It clears a marker on the horizon. */
 const COMPASS_POINT_OFFSET = 20;
 const COMPASS_POINT_AZIMUTHS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
@@ -109,6 +110,11 @@ const useStyles = createThemedStyles((colors) => ({
     lineHeight: 13,
     fontWeight: '600',
     textAlign: 'center',
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+    borderRadius: 8,
+    overflow: 'hidden',
+    backgroundColor: addOpacity(colors.background, 0.45),
   },
   ringLabel: { fontSize: 10, opacity: 0.8 },
 }));

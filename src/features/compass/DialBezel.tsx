@@ -30,14 +30,7 @@ export const DialBezel = memo(function DialBezel({ size, horizonRadius }: DialBe
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0.6} />
         </LinearGradient>
       </Defs>
-      <Circle
-        r={(size / 2 + horizonRadius) / 2}
-        fill="none"
-        stroke={`url(#${gradientId})`}
-        strokeWidth={size / 2 - horizonRadius}
-        strokeOpacity={0.1}
-      />
-      <Circle r={size / 2 - 0.5} fill="none" stroke={`url(#${gradientId})`} />
+      <Circle r={size / 2 - 0.5} fill={colors.surface} stroke={`url(#${gradientId})`} />
       {TICK_SETS.map(({ intervalDeg, length, ...strokeProps }) => (
         <Path
           key={intervalDeg}

@@ -1,19 +1,23 @@
 import { useId } from 'react';
-import { ClipPath, Defs, G, Path } from 'react-native-svg';
+import { ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import type { SkyBand } from '@/domain/aurora/skyOval';
+import type { SkyPath } from '@/domain/aurora/skyProjection';
 
 import { createCirclePathData, createSkyPathData } from './plotGeometry';
 
 /** Relative stroke widths. Stacked, they imitate a blur, whose strength differs by platform. */
 const FADE_WIDTHS = [1, 0.86, 0.73, 0.61, 0.5, 0.4, 0.31, 0.23, 0.15, 0.08];
 
+/** Rays converge on the zenith in perspective. Overlaid, these counts show no regular pattern. */
+const RAY_COUNTS = [23, 37, 61];
+
 interface GlowingBandProps {
   band: SkyBand;
   horizonRadius: number;
   color: string;
   opacity: number;
-  /** `oval` has a bright equatorward edge; `patch` has two ends, which fade out as well. */
+  /** `oval` has rays and a bright equatorward edge; `patch` has two ends, which fade out as well. */
   variant: 'oval' | 'glow' | 'patch';
 }
 
@@ -34,6 +38,16 @@ export function GlowingBand({ band, horizonRadius, color, opacity, variant }: Gl
         <ClipPath id={`${id}-outside`}>
           <Path d={createCirclePathData(2 * horizonRadius) + area} clipRule="evenodd" />
         </ClipPath>
+        <RadialGradient
+          id={`${id}-rays`}
+          cx={0}
+          cy={0}
+          r={horizonRadius}
+          gradientUnits="userSpaceOnUse"
+        >
+          <Stop offset={0.1} stopColor={color} stopOpacity={0} />
+          <Stop offset={1} stopColor={color} stopOpacity={0.11} />
+        </RadialGradient>
       </Defs>
       <Path d={area} fill={color} fillOpacity={opacity} />
       <G clipPath={`url(#${id}-outside)`} clipRule="evenodd" stroke={color}>
@@ -42,13 +56,31 @@ export function GlowingBand({ band, horizonRadius, color, opacity, variant }: Gl
       {variant === 'oval' && (
         <G stroke={color}>
           <G clipPath={`url(#${id}-inside)`}>
-            <FadingStroke pathData={equatorwardEdge} width={0.3 * horizonRadius} opacity={0.4} />
+            {RAY_COUNTS.map((rayCount) => (
+              <Path
+                key={rayCount}
+                d={createSkyPathData(createRays(rayCount), horizonRadius)}
+                fill={`url(#${id}-rays)`}
+                stroke="none"
+              />
+            ))}
+            <FadingStroke pathData={equatorwardEdge} width={0.3 * horizonRadius} opacity={0.5} />
           </G>
           <Path d={equatorwardEdge} strokeWidth={1.5} />
         </G>
       )}
     </G>
   );
+}
+
+/** Evenly spaced wedges from the zenith to the horizon. */
+function createRays(rayCount: number): SkyPath[] {
+  const spacingDeg = 360 / rayCount;
+  return Array.from({ length: rayCount }, (_, index) => [
+    { azimuthDeg: 0, elevationDeg: 90 },
+    { azimuthDeg: index * spacingDeg, elevationDeg: 0 },
+    { azimuthDeg: (index + 0.5) * spacingDeg, elevationDeg: 0 },
+  ]);
 }
 
 interface FadingStrokeProps {

@@ -42,7 +42,7 @@ export const SkyDisc = memo(function SkyDisc({ snapshot: { sun, aurora }, radius
         </ClipPath>
         <RadialGradient id={`${id}-haze`}>
           <Stop offset={0.3} stopColor={colors.phaseDay} stopOpacity={0.06} />
-          <Stop offset={1} stopColor={colors.phaseDay} stopOpacity={0.34} />
+          <Stop offset={1} stopColor={colors.phaseDay} stopOpacity={0.26} />
         </RadialGradient>
         <RadialGradient
           id={`${id}-sunlight`}
@@ -81,9 +81,9 @@ function AuroraShapes({ aurora, horizonRadius }: { aurora: SkyAurora; horizonRad
   const { colors } = useTheme();
   const { band, cusp, glow, model, nearestEdge } = aurora;
   const layers = [
-    { variant: 'glow', band: glow, color: colors.zhangPaxton, opacity: 0.17 },
-    { variant: 'oval', band, color: colors[model], opacity: 0.42 },
-    { variant: 'patch', band: cusp, color: colors.cusp, opacity: 0.5 },
+    { variant: 'glow', band: glow, color: colors.zhangPaxton, opacity: 0.15 },
+    { variant: 'oval', band, color: colors[model], opacity: 0.32 },
+    { variant: 'patch', band: cusp, color: colors.cusp, opacity: 0.62 },
   ] as const;
   const pointerLength = POINTER_LENGTH_RATIO * horizonRadius;
   return (

@@ -1,0 +1,121 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { SunOrMoonIcon } from '@/components/SunOrMoonIcon';
+import {
+  formatElevation,
+  formatIllumination,
+  formatMoonAge,
+  type SunOrMoon,
+} from '@/domain/astronomy/bodyText';
+import { getBodyName } from '@/domain/astronomy/celestialBody';
+import { getMoonPhase, getMoonPhaseName } from '@/domain/astronomy/moon';
+import { getHorizontalPosition } from '@/domain/astronomy/positions';
+import type { RiseSetEvent } from '@/domain/astronomy/riseSet';
+import type { BodyDay } from '@/domain/astronomy/sunMoonDay';
+import { formatAzimuth } from '@/domain/geo/format';
+import type { Observer } from '@/domain/stations/station';
+import { useTimeFormatter } from '@/features/observer/useTimeFormatter';
+import { spacing } from '@/theme/tokens';
+
+interface BodyDayCardProps {
+  body: SunOrMoon;
+  bodyDay: BodyDay;
+  observer: Observer;
+  /** The instant whose Moon phase stands for the day. */
+  phaseTimeMs: number;
+}
+
+/** Rise, transit and set, or the all-day state with the date on which it ends. */
+export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCardProps) {
+  const { formatTime, formatDateWithYear } = useTimeFormatter(observer.timeZone);
+  const { allDay, events, transits } = bodyDay;
+
+  const listEvents = (kind: RiseSetEvent['kind']) =>
+    events
+      .filter((event) => event.kind === kind)
+      .map(({ timeMs }) => ({
+        timeText: formatTime(timeMs),
+        angleText: formatAzimuth(getHorizontalPosition(body, observer, timeMs).azimuthDeg),
+      }));
+  const transitEntries = transits.map(({ timeMs, elevationDeg }) => ({
+    timeText: formatTime(timeMs),
+    angleText: formatElevation(elevationDeg),
+  }));
+
+  return (
+    <Card role="group" aria-label={getBodyName(body)} style={styles.card}>
+      <View style={styles.header}>
+        <SunOrMoonIcon body={body} observer={observer} timeMs={phaseTimeMs} size={36} />
+        <View style={styles.column}>
+          <AppText variant="heading" role="heading">
+            {getBodyName(body)}
+          </AppText>
+          {body === 'moon' && <AppText variant="caption">{formatMoonPhase(phaseTimeMs)}</AppText>}
+        </View>
+      </View>
+      <View style={styles.columns}>
+        {allDay ? (
+          <View accessible style={styles.allDay}>
+            <AppText variant="heading">
+              {allDay.state === 'up' ? 'Up all day' : 'Down all day'}
+            </AppText>
+            {allDay.nextEvent && (
+              <AppText variant="caption">
+                Next {allDay.nextEvent.kind} {formatDateWithYear(allDay.nextEvent.timeMs)}
+              </AppText>
+            )}
+          </View>
+        ) : (
+          <EventColumn title="Rise" entries={listEvents('rise')} />
+        )}
+        <EventColumn title="Transit" entries={transitEntries} />
+        {!allDay && <EventColumn title="Set" entries={listEvents('set')} />}
+      </View>
+    </Card>
+  );
+}
+
+interface EventColumnProps {
+  title: string;
+  entries: { timeText: string; angleText: string }[];
+}
+
+function EventColumn({ title, entries }: EventColumnProps) {
+  const spokenText = entries.map(({ timeText, angleText }) => `${timeText}, ${angleText}`);
+  return (
+    <View
+      accessible
+      aria-label={`${title}: ${spokenText.join(' and ') || 'none this day'}`}
+      style={styles.column}
+    >
+      <AppText variant="caption">{title}</AppText>
+      {entries.map(({ timeText, angleText }) => (
+        <View key={timeText}>
+          <AppText variant="heading">{timeText}</AppText>
+          <AppText variant="caption">{angleText}</AppText>
+        </View>
+      ))}
+      {entries.length === 0 && (
+        <AppText variant="heading" color="textSecondary">
+          None
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function formatMoonPhase(timeMs: number): string {
+  const phase = getMoonPhase(timeMs);
+  const phaseName = getMoonPhaseName(phase.phaseAngleDeg);
+  return `${phaseName} · ${formatIllumination(phase)} lit · ${formatMoonAge(phase)}`;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  allDay: { flex: 2, justifyContent: 'flex-end' },
+});
