@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { useNotificationEvents } from '@/features/alerts/useNotificationEvents';
 import { ForecastScreen } from '@/screens/ForecastScreen';
+import { GlobeScreen } from '@/screens/GlobeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SkyScreen } from '@/screens/SkyScreen';
 import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
@@ -55,6 +56,7 @@ export function TabNavigator() {
           ),
       })}
     >
+      <Tab.Screen name="Globe" component={GlobeScreen} />
       <Tab.Screen name="Forecast" component={ForecastScreen} />
       <Tab.Screen name="Sky" component={SkyScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -12,12 +12,19 @@ import { useTheme } from '@/theme/ThemeContext';
 import type { SceneHost } from './SceneHost';
 import type { Viewport } from './types';
 
+/** Offered to screen readers in place of a gesture. */
+export interface CanvasAction {
+  label: string;
+  onPerform: () => void;
+}
+
 interface SceneCanvasProps<Input> {
   host: SceneHost<Input>;
   /** Memoize it: the view is updated whenever its identity changes. */
   input: Input;
   /** The spoken summary of the picture. */
   summary: string;
+  actions?: readonly CanvasAction[];
 }
 
 /** Fills its parent with the host's view, and draws only while the screen is visible. */
@@ -29,7 +36,7 @@ export function SceneCanvas<Input>(props: SceneCanvasProps<Input>) {
   );
 }
 
-function GlCanvas<Input>({ host, input, summary }: SceneCanvasProps<Input>) {
+function GlCanvas<Input>({ host, input, summary, actions }: SceneCanvasProps<Input>) {
   const { isNightVision } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isVisible = useIsScreenVisible();
@@ -70,6 +77,10 @@ function GlCanvas<Input>({ host, input, summary }: SceneCanvasProps<Input>) {
       accessible
       role="img"
       aria-label={summary}
+      accessibilityActions={actions?.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions?.find(({ label }) => label === nativeEvent.actionName)?.onPerform()
+      }
       style={StyleSheet.absoluteFill}
       onContextCreate={attachContext}
       onLayout={updateViewport}

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { Observer } from '@/domain/stations/station';
+import { SceneCanvas } from '@/rendering/SceneCanvas';
+import { LabelOverlay } from '@/rendering/labels/LabelOverlay';
+
+import { formatGlobeSummary, listCameraActions } from './globeAccessibility';
+import type { GlobeInput } from './scene/types';
+import { useGlobeGestures } from './useGlobeGestures';
+import type { GlobeScene } from './useGlobeScene';
+
+interface GlobeCanvasProps {
+  scene: GlobeScene;
+  input: GlobeInput;
+  /** Called for a tapped pin or a long-pressed position. */
+  onPickObserver: (observer: Observer) => void;
+}
+
+export function GlobeCanvas({ scene, input, onPickObserver }: GlobeCanvasProps) {
+  const gesture = useGlobeGestures(scene, onPickObserver);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <SceneCanvas
+          host={scene.host}
+          input={input}
+          summary={formatGlobeSummary(input)}
+          actions={listCameraActions(scene.camera)}
+        />
+        <LabelOverlay pool={scene.labelPool} />
+      </View>
+    </GestureDetector>
+  );
+}

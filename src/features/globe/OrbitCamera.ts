@@ -1,0 +1,161 @@
+import { MathUtils, Matrix4, PerspectiveCamera, Quaternion, Vector2, Vector3 } from 'three';
+
+import { toDegrees } from '@/domain/geo/angles';
+import { getLocalAxes } from '@/domain/geo/greatCircle';
+import type { GeoPosition } from '@/domain/geo/position';
+import { clamp } from '@/domain/math';
+import { SECOND_MS } from '@/domain/time/duration';
+import type { ScreenRect, ScreenSize } from '@/rendering/labels/screenSpace';
+import type { Frame } from '@/rendering/types';
+
+// Distances are from the Earth's centre, in Earth radii.
+const MIN_DISTANCE = 1.05;
+const DEFAULT_DISTANCE = 3.6;
+const MAX_DISTANCE = 500;
+const SCENE_RADIUS = 2000;
+
+/** Depth precision depends almost only on the near plane, so it follows the altitude. */
+const NEAR_PLANE_ALTITUDE_FRACTION = 0.5;
+/** The Earth's share of the shorter side of the free area, at the default distance. */
+const EARTH_SIZE_FRACTION = 0.9;
+/** Above 1, so that three pinches span the range from the default distance to the maximum. */
+const ZOOM_EXPONENT = 1.5;
+const FLIGHT_DURATION_MS = 700;
+const INERTIA_DECAY_MS = 400;
+const FRAMING_DECAY_MS = 90;
+/** In points per second. */
+const MIN_INERTIA_SPEED = 4;
+const VIEW_AXIS = new Vector3(0, 0, 1);
+
+interface Flight {
+  startOrientation: Quaternion;
+  endOrientation: Quaternion;
+  startDistance: number;
+  elapsedMs: number;
+}
+
+/** Looks at the Earth's centre. Its orientation is a quaternion, so the poles are not special. */
+export class OrbitCamera extends PerspectiveCamera {
+  distance = DEFAULT_DISTANCE;
+  /** The part of the canvas that no control covers. Null until it is measured. */
+  freeArea: ScreenRect | null = null;
+
+  /** The screen y of the Earth's centre, and the focal length, both in points. */
+  private framing: { centerY: number; focalLength: number } | null = null;
+  private readonly velocity = new Vector2();
+  private flight: Flight | null = null;
+
+  constructor(private readonly requestFrame: () => void) {
+    super();
+  }
+
+  setFreeArea(freeArea: ScreenRect): void {
+    this.freeArea = freeArea;
+    this.requestFrame();
+  }
+
+  /** Moves over `position` with north up, at the default distance; at once before the first frame. */
+  flyToPosition(position: GeoPosition): void {
+    const { east, north, up } = getLocalAxes(position);
+    const [x, y, z] = [east, north, up].map((axis) => new Vector3(...axis));
+    this.stopMotion();
+    this.flight = {
+      startOrientation: this.quaternion.clone(),
+      endOrientation: new Quaternion().setFromRotationMatrix(new Matrix4().makeBasis(x, y, z)),
+      startDistance: this.distance,
+      elapsedMs: this.framing ? 0 : FLIGHT_DURATION_MS,
+    };
+    this.requestFrame();
+  }
+
+  stopMotion(): void {
+    this.velocity.set(0, 0);
+    this.flight = null;
+  }
+
+  /** Moves the ground below the camera by this many points. */
+  dragSurface(deltaX: number, deltaY: number): void {
+    if (!this.framing) return;
+    // Far out the Earth is a few points wide, and following the finger would spin the sky.
+    const altitude = Math.min(this.distance - 1, 1.5 * DEFAULT_DISTANCE);
+    const angleRad = (Math.hypot(deltaX, deltaY) * altitude) / this.framing.focalLength;
+    this.rotateOnAxis(new Vector3(-deltaY, -deltaX, 0).normalize(), angleRad);
+    this.requestFrame();
+  }
+
+  /** Continues a drag. Velocities are in points per second. */
+  startInertia(velocityX: number, velocityY: number): void {
+    this.velocity.set(velocityX, velocityY);
+    this.requestFrame();
+  }
+
+  /** Turns the picture clockwise. */
+  rollView(angleRad: number): void {
+    this.rotateOnAxis(VIEW_AXIS, angleRad);
+    this.requestFrame();
+  }
+
+  /** A `scale` above 1 moves closer. */
+  zoomView(scale: number): void {
+    const altitude = (this.distance - 1) / scale ** ZOOM_EXPONENT;
+    this.distance = clamp(1 + altitude, MIN_DISTANCE, MAX_DISTANCE);
+    this.requestFrame();
+  }
+
+  /** Updates the matrices for a frame. Returns true while the camera keeps moving by itself. */
+  advanceFrame({ deltaMs, viewport, isMotionReduced }: Frame): boolean {
+    const transitionMs = isMotionReduced ? Infinity : deltaMs;
+    if (isMotionReduced) this.velocity.set(0, 0);
+    const isReframing = this.advanceFraming(viewport, transitionMs);
+    const isFlying = this.advanceFlight(transitionMs);
+    const hasInertia = this.advanceInertia(deltaMs);
+
+    this.position.set(0, 0, this.distance).applyQuaternion(this.quaternion.normalize());
+    this.near = NEAR_PLANE_ALTITUDE_FRACTION * (this.distance - 1);
+    this.far = this.distance + SCENE_RADIUS;
+    this.updateProjectionMatrix();
+    this.updateMatrixWorld();
+    return isReframing || isFlying || hasInertia;
+  }
+
+  private advanceFraming({ width, height }: ScreenSize, deltaMs: number): boolean {
+    const target = computeFraming(this.freeArea ?? { x: 0, y: 0, width, height });
+    const previous = this.framing ?? target;
+    const decay = Math.exp(-deltaMs / FRAMING_DECAY_MS);
+    const centerError = (previous.centerY - target.centerY) * decay;
+    const focalError = (previous.focalLength - target.focalLength) * decay;
+    const centerY = target.centerY + centerError;
+    const focalLength = target.focalLength + focalError;
+
+    this.framing = { centerY, focalLength };
+    this.fov = 2 * toDegrees(Math.atan(height / 2 / focalLength));
+    this.setViewOffset(width, height, 0, height / 2 - centerY, width, height);
+    return Math.hypot(centerError, focalError) > 0.1;
+  }
+
+  private advanceFlight(deltaMs: number): boolean {
+    if (!this.flight) return false;
+    this.flight.elapsedMs += deltaMs;
+    const { startOrientation, endOrientation, startDistance, elapsedMs } = this.flight;
+    const fraction = MathUtils.smootherstep(elapsedMs, 0, FLIGHT_DURATION_MS);
+    this.quaternion.slerpQuaternions(startOrientation, endOrientation, fraction);
+    this.distance = DEFAULT_DISTANCE * (startDistance / DEFAULT_DISTANCE) ** (1 - fraction);
+    if (fraction === 1) this.flight = null;
+    return fraction < 1;
+  }
+
+  private advanceInertia(deltaMs: number): boolean {
+    if (this.velocity.length() < MIN_INERTIA_SPEED) return false;
+    const { x, y } = this.velocity.multiplyScalar(Math.exp(-deltaMs / INERTIA_DECAY_MS));
+    this.dragSurface((x * deltaMs) / SECOND_MS, (y * deltaMs) / SECOND_MS);
+    return true;
+  }
+}
+
+function computeFraming({ y, width, height }: ScreenRect) {
+  const earthRadius = (EARTH_SIZE_FRACTION * Math.min(width, height)) / 2;
+  return {
+    centerY: y + height / 2,
+    focalLength: earthRadius * Math.sqrt(DEFAULT_DISTANCE ** 2 - 1),
+  };
+}

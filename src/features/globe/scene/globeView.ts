@@ -1,0 +1,112 @@
+import { Color, Scene } from 'three';
+
+import { getJ2000ToEarthFixedMatrix } from '@/domain/astronomy/frames';
+import { getSubsolarPosition } from '@/domain/astronomy/sun';
+import type { GeoPosition } from '@/domain/geo/position';
+import { convertToUnitVector } from '@/domain/geo/vector';
+import type { Observer } from '@/domain/stations/station';
+import type { LabelPool } from '@/rendering/labels/LabelPool';
+import type { Label, LabelCapacities } from '@/rendering/labels/layOutLabels';
+import { createSquare, type ScreenPoint, type ScreenSize } from '@/rendering/labels/screenSpace';
+import { createBrightStarsLayer } from '@/rendering/layers/brightStarsLayer';
+import type { Layer, RenderContext, SceneView } from '@/rendering/types';
+
+import { createAtmosphereLayer } from './atmosphereLayer';
+import { createAuroraLayer } from './auroraLayer';
+import { createEarthLayer } from './earthLayer';
+import { findGroundPosition, findTouchedTarget } from './picking';
+import { createPinLayer, type ProjectedPin } from './pinLayer';
+import { createSunMoonLayer } from './sunMoonLayer';
+import type { GlobeInput, GlobeLayerInput } from './types';
+import type { OrbitCamera } from '../OrbitCamera';
+
+export const GLOBE_LABEL_CAPACITIES: LabelCapacities = { pin: 12 };
+
+const LIMITING_MAGNITUDE = 6;
+// In points.
+const PIN_RADIUS = 5;
+const PIN_LABEL_DISTANCE = 11;
+
+export interface GlobeView extends SceneView<GlobeInput> {
+  /** The observer whose pin or label is at `point` in the last frame. */
+  pickObserver: (point: ScreenPoint) => Observer | undefined;
+  pickGroundPosition: (point: ScreenPoint) => GeoPosition | null;
+}
+
+export function createGlobeView(
+  context: RenderContext,
+  camera: OrbitCamera,
+  labelPool: LabelPool,
+): GlobeView {
+  const auroraLayer = createAuroraLayer(context);
+  const pinLayer = createPinLayer(context);
+  const layers: Layer<GlobeLayerInput>[] = [
+    createStarLayer(context),
+    createSunMoonLayer(context),
+    createEarthLayer(context),
+    createAtmosphereLayer(context),
+    auroraLayer,
+    pinLayer,
+  ];
+  const scene = new Scene().add(...layers.map((layer) => layer.object));
+  let viewport: ScreenSize = { width: 1, height: 1 };
+  let projectedPins: ProjectedPin[] = [];
+
+  return {
+    scene,
+    camera,
+    update(input) {
+      const layerInput = {
+        ...input,
+        j2000ToWorld: getJ2000ToEarthFixedMatrix(input.timeMs),
+        sunDirection: convertToUnitVector(getSubsolarPosition(input.timeMs)),
+      };
+      scene.background = new Color(input.backgroundColor);
+      layers.forEach((layer) => layer.update(layerInput));
+    },
+    prepareFrame(frame) {
+      const isCameraMoving = camera.advanceFrame(frame);
+      viewport = frame.viewport;
+      projectedPins = pinLayer.projectPins(camera, viewport);
+      labelPool.showLabels(
+        projectedPins.map(createPinLabel),
+        camera.freeArea ?? { x: 0, y: 0, ...viewport },
+        projectedPins.map(({ anchor }) => createSquare(anchor, PIN_RADIUS)),
+      );
+      const isAuroraAnimating = auroraLayer.object.visible && !frame.isMotionReduced;
+      return isCameraMoving || isAuroraAnimating;
+    },
+    pickObserver(point) {
+      const labelId = labelPool.findLabelAt(point)?.id;
+      const labelledPin = projectedPins.find(({ observer }) => getLabelId(observer) === labelId);
+      return (labelledPin ?? findTouchedTarget(projectedPins, point))?.observer;
+    },
+    pickGroundPosition: (point) => findGroundPosition(point, camera, viewport),
+  };
+}
+
+function createStarLayer(context: RenderContext): Layer<GlobeLayerInput> {
+  const { object, update } = createBrightStarsLayer(context);
+  return {
+    object,
+    update({ j2000ToWorld, layers }) {
+      object.visible = layers.stars;
+      update({ j2000ToWorld, limitingMagnitude: LIMITING_MAGNITUDE });
+    },
+  };
+}
+
+function getLabelId({ id, name }: Observer): string {
+  return id ?? name;
+}
+
+function createPinLabel({ observer, isSelected, anchor }: ProjectedPin): Label {
+  return {
+    id: getLabelId(observer),
+    text: observer.name,
+    variant: 'pin',
+    anchor,
+    anchorRadius: PIN_LABEL_DISTANCE,
+    priority: Number(isSelected),
+  };
+}

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+
+import { formatPosition } from '@/domain/geo/format';
+import type { Observer } from '@/domain/stations/station';
+import { findTimeZone } from '@/domain/stations/timeZone';
+import { useServices } from '@/services/ServicesContext';
+
+import type { OrbitCamera } from './OrbitCamera';
+import type { GlobeScene } from './useGlobeScene';
+
+/** Every gesture runs on the JavaScript thread, where the three.js objects live. */
+export function useGlobeGestures(
+  { host, camera }: GlobeScene,
+  onPickObserver: (observer: Observer) => void,
+): ComposedGesture {
+  const { haptics } = useServices();
+
+  return useMemo(() => {
+    const tap = Gesture.Tap()
+      .withTestId('globe-tap')
+      .runOnJS(true)
+      .onStart((point) => {
+        const observer = host.getView()?.pickObserver(point);
+        if (!observer) return;
+        haptics.playSelection();
+        onPickObserver(observer);
+      });
+
+    const longPress = Gesture.LongPress()
+      .withTestId('globe-long-press')
+      .runOnJS(true)
+      .onStart((point) => {
+        const position = host.getView()?.pickGroundPosition(point);
+        if (!position) return;
+        haptics.playImpact();
+        onPickObserver({
+          ...position,
+          name: formatPosition(position),
+          timeZone: findTimeZone(position),
+        });
+      });
+
+    return Gesture.Race(createCameraGesture(camera), longPress, tap);
+  }, [host, camera, haptics, onPickObserver]);
+}
+
+function createCameraGesture(camera: OrbitCamera): ComposedGesture {
+  const pan = Gesture.Pan()
+    .withTestId('globe-pan')
+    .runOnJS(true)
+    .averageTouches(true)
+    .onBegin(() => camera.stopMotion())
+    .onChange(({ changeX, changeY }) => camera.dragSurface(changeX, changeY))
+    .onEnd(({ velocityX, velocityY }) => camera.startInertia(velocityX, velocityY));
+  const pinch = Gesture.Pinch()
+    .withTestId('globe-pinch')
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => camera.zoomView(scaleChange));
+  const rotation = Gesture.Rotation()
+    .runOnJS(true)
+    .onChange(({ rotationChange }) => camera.rollView(rotationChange));
+  return Gesture.Simultaneous(pan, pinch, rotation);
+}
