@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 
 import { useTheme } from '@/theme/ThemeContext';
 
-import { getCenteredSvgProps, getPolarPoint } from './plotGeometry';
+import { createCirclePathData, getCenteredSvgProps, getPolarPoint } from './plotGeometry';
 
 const TICK_SETS = [
   { intervalDeg: 5, length: 3, strokeWidth: 1, strokeOpacity: 0.5 },
@@ -30,7 +30,12 @@ export const DialBezel = memo(function DialBezel({ size, horizonRadius }: DialBe
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0.6} />
         </LinearGradient>
       </Defs>
-      <Circle r={size / 2 - 0.5} fill={colors.surface} stroke={`url(#${gradientId})`} />
+      <Path
+        d={createCirclePathData(size / 2) + createCirclePathData(horizonRadius)}
+        fill={colors.surfaceRaised}
+        fillRule="evenodd"
+      />
+      <Circle r={size / 2 - 0.5} fill="none" stroke={`url(#${gradientId})`} />
       {TICK_SETS.map(({ intervalDeg, length, ...strokeProps }) => (
         <Path
           key={intervalDeg}
