@@ -14,6 +14,7 @@ import Animated, {
 import { AppText } from '@/components/AppText';
 import { useIsScreenVisible } from '@/components/useIsScreenVisible';
 import { SECOND_MS } from '@/domain/time/duration';
+import { spacing } from '@/theme/tokens';
 
 const POINTS_PER_SECOND = 36;
 const START_DELAY_MS = 2 * SECOND_MS;
@@ -25,7 +26,7 @@ export function Marquee({ text }: { text: string }) {
   const isMotionReduced = useReducedMotion();
   if (!isMotionReduced) return <ScrollingText text={text} />;
   return (
-    <AppText numberOfLines={1} style={[styles.viewport, styles.text]}>
+    <AppText numberOfLines={1} style={[styles.staticLine, styles.text]}>
       {text}
     </AppText>
   );
@@ -70,6 +71,7 @@ function ScrollingText({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, pointerEvents: 'none' },
+  staticLine: { flex: 1, marginRight: spacing.lg },
   row: { flexDirection: 'row' },
   line: { flexDirection: 'row', gap: 4, minWidth: 360, paddingRight: 64 },
   text: { fontSize: 13 },

@@ -17,7 +17,7 @@ const SCENE_RADIUS = 2000;
 /** Depth precision depends almost only on the near plane, so it follows the altitude. */
 const NEAR_PLANE_ALTITUDE_FRACTION = 0.5;
 /** The Earth's share of the shorter side of the free area, at the default distance. */
-const EARTH_SIZE_FRACTION = 0.9;
+const EARTH_SIZE_FRACTION = 0.93;
 /** Above 1, so that three pinches span the range from the default distance to the maximum. */
 const ZOOM_EXPONENT = 1.5;
 const FLIGHT_DURATION_MS = 700;

@@ -9,6 +9,9 @@ import { useServices } from '@/services/ServicesContext';
 import type { OrbitCamera } from './OrbitCamera';
 import type { GlobeScene } from './useGlobeScene';
 
+/** Fingers turn a little in every pinch. */
+const MIN_ROTATION_RAD = 0.2;
+
 /** Every gesture runs on the JavaScript thread, where the three.js objects live. */
 export function useGlobeGestures(
   { host, camera }: GlobeScene,
@@ -57,8 +60,10 @@ function createCameraGesture(camera: OrbitCamera): ComposedGesture {
     .withTestId('globe-pinch')
     .runOnJS(true)
     .onChange(({ scaleChange }) => camera.zoomView(scaleChange));
-  const rotation = Gesture.Rotation()
+  const roll = Gesture.Rotation()
     .runOnJS(true)
-    .onChange(({ rotationChange }) => camera.rollView(rotationChange));
-  return Gesture.Simultaneous(pan, pinch, rotation);
+    .onChange(({ rotation, rotationChange }) => {
+      if (Math.abs(rotation) > MIN_ROTATION_RAD) camera.rollView(rotationChange);
+    });
+  return Gesture.Simultaneous(pan, pinch, roll);
 }

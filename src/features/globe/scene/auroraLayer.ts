@@ -8,7 +8,7 @@ import { createOvalStrips } from '@/rendering/oval/ovalGeometry';
 import type { Layer, RenderContext } from '@/rendering/types';
 import { defaultPalette } from '@/theme/palettes';
 
-import { BAND_SHADERS, CURTAIN_SHADERS, CUSP_SHADERS } from './auroraShaders';
+import { ARC_SHADERS, BAND_SHADERS, CURTAIN_SHADERS, CUSP_SHADERS } from './auroraShaders';
 import { type GlobeLayerInput, RENDER_ORDER } from './types';
 
 const BEYOND_FORECAST_OPACITY = 0.35;
@@ -23,21 +23,17 @@ interface AuroraPart {
 /** In drawing order. */
 function listAuroraParts(): AuroraPart[] {
   const band = createOvalStrips({ stripCount: 1, columnCount: 192, rowCount: 8 });
-  const curtains = createOvalStrips({ stripCount: 7, columnCount: 384, rowCount: 1 });
+  const arcs = createOvalStrips({ stripCount: 6, columnCount: 384, rowCount: 1 });
   const cusp = createOvalStrips({ stripCount: 6, columnCount: 24, rowCount: 2 });
+  const ovalSurfaces = [
+    { geometry: band, shaders: BAND_SHADERS },
+    { geometry: arcs, shaders: ARC_SHADERS },
+    { geometry: arcs, shaders: CURTAIN_SHADERS },
+  ];
+  // The primary model comes last, on top of the others.
+  const models = [...OVAL_MODEL_IDS].reverse();
   return [
-    ...OVAL_MODEL_IDS.map((model) => ({
-      layerId: model,
-      model,
-      geometry: band,
-      shaders: BAND_SHADERS,
-    })).reverse(),
-    ...OVAL_MODEL_IDS.map((model) => ({
-      layerId: model,
-      model,
-      geometry: curtains,
-      shaders: CURTAIN_SHADERS,
-    })).reverse(),
+    ...ovalSurfaces.flatMap((surface) => models.map((model) => ({ ...surface, layerId: model, model }))),
     { layerId: 'cusp', model: 'kpBoundary', geometry: cusp, shaders: CUSP_SHADERS },
   ];
 }

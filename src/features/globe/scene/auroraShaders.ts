@@ -6,6 +6,7 @@ import { OVAL_GLSL, OVAL_NOISE_GLSL } from '@/rendering/oval/ovalGlsl';
 const VERTEX_PRELUDE = /* glsl */ `
   ${OVAL_GLSL}
   ${OVAL_NOISE_GLSL}
+  const float BASE_ALTITUDE_KM = float(${AURORA_ALTITUDE_KM});
   attribute float aHemisphere;
   attribute float aStripFraction;
 
@@ -21,6 +22,11 @@ const VERTEX_PRELUDE = /* glsl */ `
 const FRAGMENT_PRELUDE = /* glsl */ `
   uniform vec3 uAuroraColor;
   uniform float uAuroraOpacity;
+
+  // Saturated where the light is faint, and whiter at its core.
+  vec3 getEmissionColor(float coreFraction) {
+    return 1.15 * mix(uAuroraColor * uAuroraColor, mix(uAuroraColor, vec3(1.0), 0.15), coreFraction);
+  }
 
   // Premultiplied alpha. The light also hides part of the ground, or it would vanish over ice.
   void emitLight(vec3 color, float intensity, float occlusion) {
@@ -43,7 +49,7 @@ export const BAND_SHADERS = {
       vec2 oval = sampleOval(mltHours, 0.5 + 0.5 * vBandOffset);
       float lat = oval.x + GLOW_WIDTH_DEG * (vBandOffset - clamp(vBandOffset, -1.0, 1.0));
       vBrightness = oval.y;
-      setPosition(getAuroraPosition(lat, mltHours, float(${AURORA_ALTITUDE_KM})));
+      setPosition(getAuroraPosition(lat, mltHours, BASE_ALTITUDE_KM));
     }
   `,
   fragmentShader: /* glsl */ `
@@ -56,41 +62,90 @@ export const BAND_SHADERS = {
       float band = 1.0 - smoothstep(0.75, 1.08, offset);
       float glow = 1.0 - smoothstep(0.0, 2.0, offset);
       float flux = vBrightness * exp2(-4.0 * offset * offset);
-      emitLight(uAuroraColor, 0.08 * band + 0.26 * glow * vBrightness + 0.2 * flux, 0.9);
+      emitLight(getEmissionColor(0.1), 0.09 * band + 0.3 * glow * vBrightness + 0.14 * flux, 1.0);
     }
   `,
 };
 
-/** Rayed curtains that stand on folding arcs within the band. The folds are decorative. */
+/** One of the arcs within the band. Its folds are decorative and stay inside the boundaries. */
+const ARC_GLSL = /* glsl */ `
+  struct Arc {
+    float lat;
+    float brightness;
+    // Varies from 0 to 1 along the arc.
+    float activity;
+  };
+
+  Arc sampleArc(float mltHours) {
+    float drift = 0.03 * uAnimationSeconds;
+    float seed = floor(64.0 * aStripFraction);
+    float fold = 0.34 * (getOvalNoise(mltHours + drift + 1.5 * aStripFraction, 13.0, 1.0) - 0.5)
+      + 0.18 * (getOvalNoise(mltHours - drift, 29.0, seed) - 0.5)
+      + 0.07 * (getOvalNoise(mltHours + 2.0 * drift, 71.0, seed) - 0.5);
+    float bandWeight = sin(radians(180.0 * aStripFraction));
+    vec2 oval = sampleOval(mltHours, aStripFraction + fold * bandWeight);
+    float activity = getOvalNoise(mltHours + drift * (8.0 * aStripFraction - 3.0), 11.0, seed + 1.0);
+    return Arc(oval.x, oval.y * mix(0.35, 1.0, bandWeight) * mix(0.22, 1.0, activity * activity), activity);
+  }
+`;
+
+/** The horizontal glow at the base of each curtain, which is all that shows from overhead. */
+export const ARC_SHADERS = {
+  vertexShader: /* glsl */ `
+    ${VERTEX_PRELUDE}
+    ${ARC_GLSL}
+    const float HALF_WIDTH_DEG = 1.2;
+    varying float vArcOffset;
+    varying float vBrightness;
+
+    void main() {
+      float mltHours = 24.0 * position.x;
+      Arc arc = sampleArc(mltHours);
+      vArcOffset = 2.0 * position.y - 1.0;
+      vec3 worldPosition = getAuroraPosition(arc.lat + HALF_WIDTH_DEG * vArcOffset, mltHours, BASE_ALTITUDE_KM);
+      float overheadCosine = abs(dot(worldPosition, normalize(cameraPosition - worldPosition)));
+      float shimmer = getOvalNoise(mltHours + 0.05 * uAnimationSeconds, 110.0, floor(64.0 * aStripFraction));
+      vBrightness = arc.brightness * overheadCosine * overheadCosine * mix(0.75, 1.15, shimmer);
+      setPosition(worldPosition);
+    }
+  `,
+  fragmentShader: /* glsl */ `
+    ${FRAGMENT_PRELUDE}
+    varying float vArcOffset;
+    varying float vBrightness;
+
+    void main() {
+      float glow = max(1.0 - abs(vArcOffset), 0.0);
+      // A core narrower than a pixel is widened and dimmed, or it would flicker.
+      float coreWidth = max(0.15, fwidth(vArcOffset));
+      float core = exp2(-vArcOffset * vArcOffset / (coreWidth * coreWidth)) * 0.15 / coreWidth;
+      emitLight(getEmissionColor(core), vBrightness * (0.75 * glow * glow + 0.8 * core), 0.45);
+    }
+  `,
+};
+
+/** Rayed curtains that stand on the arcs. */
 export const CURTAIN_SHADERS = {
   vertexShader: /* glsl */ `
     ${VERTEX_PRELUDE}
-    const float MAX_HEIGHT_KM = 480.0;
-    // Field lines lean towards the equator, which also keeps a curtain visible from above.
-    const float LEAN_DEG_PER_KM = 0.002;
+    ${ARC_GLSL}
+    const float MAX_HEIGHT_KM = 620.0;
     varying vec2 vCurtainPosition;
     varying float vBrightness;
 
     void main() {
       float mltHours = 24.0 * position.x;
-      float drift = 0.03 * uAnimationSeconds;
-      float seed = floor(64.0 * aStripFraction);
-      float fold = 0.3 * (getOvalNoise(mltHours + drift + 1.5 * aStripFraction, 13.0, 1.0) - 0.5)
-        + 0.16 * (getOvalNoise(mltHours - drift, 29.0, seed) - 0.5)
-        + 0.05 * (getOvalNoise(mltHours + 2.0 * drift, 71.0, seed) - 0.5);
-      float bandWeight = sin(radians(180.0 * aStripFraction));
-      vec2 oval = sampleOval(mltHours, aStripFraction + fold * bandWeight);
+      Arc arc = sampleArc(mltHours);
+      float heightKm = position.y * MAX_HEIGHT_KM * mix(0.5, 1.0, arc.activity);
+      vec3 worldPosition = getAuroraPosition(arc.lat, mltHours, BASE_ALTITUDE_KM + heightKm);
 
-      float activity = getOvalNoise(mltHours + drift * (8.0 * aStripFraction - 4.0), 11.0, seed + 1.0);
-      float heightKm = position.y * MAX_HEIGHT_KM * mix(0.55, 1.0, activity);
-      vec3 worldPosition = getAuroraPosition(
-        oval.x - LEAN_DEG_PER_KM * heightKm, mltHours, float(${AURORA_ALTITUDE_KM}) + heightKm
-      );
-
-      // Fades out before the near plane cuts it.
-      float nearFade = smoothstep(0.5, 0.7, distance(worldPosition, cameraPosition) / (length(cameraPosition) - 1.0));
-      vBrightness = oval.y * mix(0.3, 1.0, bandWeight) * mix(0.15, 1.0, activity * activity) * nearFade;
-      vCurtainPosition = vec2(mltHours + seed, position.y);
+      vec3 toCamera = cameraPosition - worldPosition;
+      vec3 curtainNormal = normalize(getAuroraPosition(arc.lat - 1.0, mltHours, BASE_ALTITUDE_KM + heightKm) - worldPosition);
+      // Edge-on, a curtain would be an aliased line; near the camera, the near plane would cut it.
+      float edgeFade = smoothstep(0.02, 0.22, abs(dot(curtainNormal, normalize(toCamera))));
+      float nearFade = smoothstep(0.55, 0.8, length(toCamera) / (length(cameraPosition) - 1.0));
+      vBrightness = arc.brightness * edgeFade * nearFade;
+      vCurtainPosition = vec2(mltHours + 24.0 * aStripFraction, position.y);
       setPosition(worldPosition);
     }
   `,
@@ -102,17 +157,16 @@ export const CURTAIN_SHADERS = {
 
     // Rays narrower than a pixel would flicker, so they fade to their mean.
     float getRays(float driftHours, float rayCount) {
-      float contrast = 1.0 - smoothstep(0.3, 0.8, fwidth(vCurtainPosition.x) * rayCount / 24.0);
+      float contrast = 1.0 - smoothstep(0.4, 0.9, fwidth(vCurtainPosition.x) * rayCount / 24.0);
       return mix(0.5, getOvalNoise(vCurtainPosition.x + driftHours, rayCount, 2.0), contrast);
     }
 
     void main() {
       float height = clamp(vCurtainPosition.y, 0.0, 1.0);
       float rays = 0.6 * getRays(0.05 * uAnimationSeconds, 230.0) + 0.4 * getRays(-0.02 * uAnimationSeconds, 900.0);
-      float lowerBorder = smoothstep(0.0, max(0.07, 1.5 * fwidth(height)), height);
-      float falloff = pow(1.0 - height, mix(4.5, 1.0, rays));
-      vec3 color = mix(uAuroraColor * uAuroraColor, mix(uAuroraColor, vec3(1.0), 0.2), falloff);
-      emitLight(color, 1.25 * vBrightness * lowerBorder * falloff * mix(0.6, 1.2, rays), 0.45);
+      float lowerBorder = smoothstep(0.0, max(0.05, 1.5 * fwidth(height)), height);
+      float falloff = pow(1.0 - height, mix(5.0, 1.0, rays));
+      emitLight(getEmissionColor(falloff), 1.5 * vBrightness * lowerBorder * falloff * mix(0.6, 1.2, rays), 0.45);
     }
   `,
 };

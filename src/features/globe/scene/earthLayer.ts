@@ -27,7 +27,7 @@ const FRAGMENT_SHADER = /* glsl */ `
   varying vec3 vPosition;
 
   vec3 getDayColor(vec3 surface, float water, float sunSine, float glintCosine) {
-    vec3 sunlight = mix(vec3(1.0, 0.66, 0.46), vec3(1.0), smoothstep(-0.04, 0.2, sunSine));
+    vec3 sunlight = mix(vec3(1.0, 0.72, 0.62), vec3(1.0), smoothstep(-0.04, 0.2, sunSine));
     vec3 ground = surface + water * vec3(0.02, 0.09, 0.2);
     float glint = water * (0.42 * pow(glintCosine, 160.0) + 0.12 * pow(glintCosine, 18.0));
     return sunlight * (ground * (0.42 + 0.85 * sqrt(max(sunSine, 0.0) + 0.01)) + glint * vec3(1.0, 0.93, 0.8));
@@ -50,10 +50,10 @@ const FRAGMENT_SHADER = /* glsl */ `
     vec3 color = mix(
       getNightColor(surface, masks.g),
       getDayColor(surface, masks.g, sunSine, glintCosine),
-      smoothstep(-0.12, 0.1, sunSine)
+      smoothstep(-0.16, 0.14, sunSine)
     );
     float lights = uCityLights * masks.r * (1.0 - smoothstep(-0.14, 0.0, sunSine));
-    color += 1.3 * lights * mix(vec3(1.0, 0.6, 0.24), vec3(1.0, 0.8, 0.5), lights);
+    color += lights * mix(vec3(1.0, 0.58, 0.2), vec3(1.0, 0.76, 0.4), lights);
 
     // The square of the view cosine falls linearly towards the limb: a smooth edge without MSAA.
     float limbDistance = pow(max(dot(normal, viewDirection), 0.0), 2.0) - 0.001;

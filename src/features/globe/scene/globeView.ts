@@ -100,10 +100,10 @@ function getLabelId({ id, name }: Observer): string {
   return id ?? name;
 }
 
-function createPinLabel({ observer, isSelected, anchor }: ProjectedPin): Label {
+function createPinLabel({ observer, isSelected, labelText, anchor }: ProjectedPin): Label {
   return {
     id: getLabelId(observer),
-    text: observer.name,
+    text: labelText,
     variant: 'pin',
     anchor,
     anchorRadius: PIN_LABEL_DISTANCE,

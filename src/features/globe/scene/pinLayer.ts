@@ -1,4 +1,5 @@
 import { BufferGeometry, type Camera, Float32BufferAttribute, Points } from 'three';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { convertToUnitVector, getDotProduct, type Vector } from '@/domain/geo/vector';
 import { createColorUniform, createMaterial } from '@/rendering/createMaterial';
@@ -10,6 +11,7 @@ import { type GlobeLayerInput, type Pin, RENDER_ORDER } from './types';
 
 /** In Earth radii. From further away, the pins would cover the Earth. */
 const MAX_CAMERA_DISTANCE = 14;
+const MAX_LABEL_LENGTH = 20;
 
 const SPRITE_GLSL = /* glsl */ `
   const float SPRITE_SIZE = 30.0;
@@ -48,12 +50,20 @@ const FRAGMENT_SHADER = /* glsl */ `
 `;
 
 export interface ProjectedPin extends Pin {
+  labelText: string;
   anchor: ScreenPoint;
 }
 
 interface PinLayer extends Layer<GlobeLayerInput> {
   /** The pins that are drawn: those on the near side of the Earth. */
   projectPins: (camera: Camera, viewport: ScreenSize) => ProjectedPin[];
+}
+
+function truncateName(name: string): string {
+  const graphemes = [...splitGraphemes(name)];
+  if (graphemes.length <= MAX_LABEL_LENGTH) return name;
+  const prefix = graphemes.slice(0, MAX_LABEL_LENGTH - 1).join('');
+  return `${prefix.trimEnd()}…`;
 }
 
 export function createPinLayer(context: RenderContext): PinLayer {
@@ -72,6 +82,7 @@ export function createPinLayer(context: RenderContext): PinLayer {
   points.renderOrder = RENDER_ORDER.pins;
   let pins: readonly Pin[] = [];
   let positions: Vector[] = [];
+  let labelTexts: string[] = [];
 
   return {
     object: points,
@@ -79,6 +90,7 @@ export function createPinLayer(context: RenderContext): PinLayer {
       if (input.pins === pins) return;
       pins = input.pins;
       positions = pins.map(({ observer }) => convertToUnitVector(observer));
+      labelTexts = pins.map(({ observer }) => truncateName(observer.name));
       const selectionFlags = pins.map(({ isSelected }) => Number(isSelected));
       points.visible = pins.length > 0;
       points.geometry.dispose();
@@ -92,7 +104,7 @@ export function createPinLayer(context: RenderContext): PinLayer {
       return pins.flatMap(({ observer, isSelected }, index) => {
         const isNearSide = getDotProduct(positions[index], cameraPosition) > 1;
         const anchor = isNearSide && projectToScreen(positions[index], camera, viewport);
-        return anchor ? { observer, isSelected, anchor } : [];
+        return anchor ? { observer, isSelected, labelText: labelTexts[index], anchor } : [];
       });
     },
   };
