@@ -1,11 +1,10 @@
 // npm run dev [-- --kp-forecast <path>] [<Expo options>]
+import { parseKpForecast } from '@/domain/forecast/parseKpForecast';
+import type { KpForecastBin } from '@/domain/forecast/types';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { parseKpForecast } from '@/domain/forecast/parseKpForecast';
-import type { KpForecastBin } from '@/domain/forecast/types';
 
 import { assertPortsAreFree } from './assertPortsAreFree';
 import { type DevOptions, parseDevOptions } from './devOptions';
@@ -20,7 +19,8 @@ const SERVER_FEATURES = 'place search, satellites and storm alerts';
 
 function readRecording(recordingPath: string): KpForecastBin[] {
   // npm runs scripts in the project root and keeps the caller's directory in INIT_CWD.
-  const text = readFileSync(path.resolve(process.env.INIT_CWD ?? '', recordingPath), 'utf8');
+  const callerDirectory = String(process.env.INIT_CWD ?? '.');
+  const text = readFileSync(path.resolve(callerDirectory, recordingPath), 'utf8');
   try {
     return parseKpForecast(text, Date.now());
   } catch (cause) {

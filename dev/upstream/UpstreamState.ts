@@ -1,7 +1,6 @@
-import { z } from 'zod';
-
 import type { KpForecastBin } from '@/domain/forecast/types';
 import { HOUR_MS } from '@/domain/time/duration';
+import { z } from 'zod';
 
 import { createKpSeries, getBinStart, type KpSeries, shiftRecordedBins } from './kpSeries';
 import type { ReceivedPush } from './receivedPush';
