@@ -4,6 +4,11 @@ export interface GeoPosition {
   lon: number;
 }
 
+export type Axis = keyof GeoPosition;
+
+/** The largest magnitude of each coordinate. */
+export const COORDINATE_LIMITS: Record<Axis, number> = { lat: 90, lon: 180 };
+
 /** A direction in an observer's sky. Azimuth is clockwise from true north. */
 export interface HorizontalPosition {
   azimuthDeg: number;
