@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
-import type { GeoPosition } from '../geo/position';
+import { COORDINATE_LIMITS, type GeoPosition } from '../geo/position';
 
 export const MAX_STATION_COUNT = 50;
-export const MAX_STATION_NAME_LENGTH = 40;
 
 export const stationSchema = z.object({
   id: z.string().min(1),
   name: z.string().min(1),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  lat: z.number().min(-COORDINATE_LIMITS.lat).max(COORDINATE_LIMITS.lat),
+  lon: z.number().min(-COORDINATE_LIMITS.lon).max(COORDINATE_LIMITS.lon),
   elevationM: z.number().optional(),
   /** IANA name. */
   timeZone: z.string().min(1),
@@ -19,6 +18,17 @@ export const stationSchema = z.object({
   updatedAt: z.number(),
 });
 export type Station = z.infer<typeof stationSchema>;
+
+/** Where a station is. */
+export type StationSite = Pick<Station, 'lat' | 'lon' | 'elevationM' | 'timeZone'>;
+
+/** The fields that the editor supplies. */
+export type StationInput = StationSite & Pick<Station, 'id' | 'name' | 'notify'>;
+
+/** Whether `stations` can hold the station `id`, which may already be one of them. */
+export function hasCapacityFor(stations: Station[], id: string): boolean {
+  return stations.length < MAX_STATION_COUNT || stations.some((station) => station.id === id);
+}
 
 /** A place whose sky is shown: a station, the device's location or a point on the globe. */
 export interface Observer extends GeoPosition {
