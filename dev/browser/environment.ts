@@ -6,6 +6,7 @@ import { deviceLocator } from '@/services/locator';
 import { randomUUID } from 'expo-crypto';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { WorldMapPicker } from './WorldMapPicker';
 import { browserAssetReader } from './assetReader';
 import { browserLinks } from './links';
 import { browserMotionSensor } from './motionSensor';
@@ -33,7 +34,7 @@ export const environment: DevEnvironment = {
   },
   nativeViews: {
     DatePicker: BrowserDatePicker,
-    MapPicker: null,
+    MapPicker: WorldMapPicker,
   },
   upstreamUrl,
   // The upstream forwards this path to the server and adds the CORS headers that a browser needs.

@@ -5,6 +5,7 @@ import { CamerasScreen } from '@/screens/CamerasScreen';
 import { CompassScreen } from '@/screens/CompassScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { StationEditorScreen } from '@/screens/StationEditorScreen';
 import { SunMoonScreen } from '@/screens/SunMoonScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -34,6 +35,11 @@ export function RootNavigator() {
         <Stack.Screen name="Compass" component={CompassScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="SunMoon" component={SunMoonScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Cameras" component={CamerasScreen} />
+        <Stack.Screen
+          name="StationEditor"
+          component={StationEditorScreen}
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

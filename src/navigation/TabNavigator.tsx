@@ -9,6 +9,7 @@ import { ForecastScreen } from '@/screens/ForecastScreen';
 import { GlobeScreen } from '@/screens/GlobeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SkyScreen } from '@/screens/SkyScreen';
+import { StationsScreen } from '@/screens/StationsScreen';
 import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
@@ -59,6 +60,7 @@ export function TabNavigator() {
       <Tab.Screen name="Globe" component={GlobeScreen} />
       <Tab.Screen name="Forecast" component={ForecastScreen} />
       <Tab.Screen name="Sky" component={SkyScreen} />
+      <Tab.Screen name="Stations" component={StationsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
