@@ -96,6 +96,8 @@ function answerQuery(name: string, [first, second]: unknown[]): unknown {
       return findVariables(program, 'attribute')[second as number];
     case 'getAttribLocation':
       return findVariables(program, 'attribute').findIndex((variable) => variable.name === second);
+    case 'getUniformLocation':
+      return { name: second };
     case 'getShaderPrecisionFormat':
       return { precision: 23 };
     case 'getProgramInfoLog':

@@ -4,7 +4,7 @@ import { getEpochYear } from '@/domain/magnetic/epoch';
 import { getCgmLongitude, getSunMagneticLongitude } from '@/domain/magnetic/magneticLocalTime';
 
 /** From above this CGM latitude the whole oval is in view, and its far side shows its height. */
-const VIEW_CGM_LAT = 56;
+const VIEW_CGM_LAT = 51;
 
 /** The point below the camera: on the observer's magnetic meridian, or at northern midnight. */
 export function getHomePosition(observer: GeoPosition | null, timeMs: number): GeoPosition {

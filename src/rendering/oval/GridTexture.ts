@@ -10,6 +10,8 @@ export class GridTexture extends DataTexture {
     const values = new Float32Array(CHANNEL_COUNT * columnCount * rowCount);
     super(values, columnCount, rowCount, RGBAFormat, FloatType);
     this.values = values;
+    // Otherwise three warns where EXT_color_buffer_float is missing, which sampling does not need.
+    this.internalFormat = 'RGBA32F';
   }
 
   /** `getTexel` returns up to four channels. */

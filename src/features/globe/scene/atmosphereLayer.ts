@@ -5,7 +5,8 @@ import type { Layer, RenderContext } from '@/rendering/types';
 
 import { type GlobeLayerInput, RENDER_ORDER } from './types';
 
-const SHELL_RADIUS = 1.16;
+/** In Earth radii; exaggerated, since the true atmosphere would be two points thick. */
+const SHELL_ALTITUDE = 0.16;
 
 const VERTEX_SHADER = /* glsl */ `
   varying vec3 vPosition;
@@ -18,6 +19,7 @@ const VERTEX_SHADER = /* glsl */ `
 
 const FRAGMENT_SHADER = /* glsl */ `
   uniform vec3 uSunDirection;
+  uniform float uShellAltitude;
   varying vec3 vPosition;
 
   void main() {
@@ -30,7 +32,7 @@ const FRAGMENT_SHADER = /* glsl */ `
     float sunSine = dot(normalize(nearestPoint - viewCosine * ray), uSunDirection);
 
     float rim = exp(-110.0 * altitude - 26.0 * viewCosine * viewCosine);
-    float haze = exp(-26.0 * altitude - 3.2 * viewCosine) * (1.0 - smoothstep(0.06, 0.15, altitude));
+    float haze = exp(-26.0 * altitude - 3.2 * viewCosine) * (1.0 - smoothstep(0.4, 0.95, altitude / uShellAltitude));
     float daylight = mix(0.3, 1.0, smoothstep(-0.35, 0.25, sunSine));
     float twilight = exp(-60.0 * sunSine * sunSine) * smoothstep(-0.2, 1.0, dot(ray, uSunDirection));
     vec3 rimColor = mix(vec3(0.2, 0.38, 0.52), vec3(1.0, 0.45, 0.1), twilight);
@@ -48,11 +50,11 @@ export function createAtmosphereLayer(context: RenderContext): Layer<GlobeLayerI
     blending: AdditiveBlending,
     side: BackSide,
     depthTest: false,
-    uniforms: { uSunDirection },
+    uniforms: { uSunDirection, uShellAltitude: { value: SHELL_ALTITUDE } },
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
   });
-  const mesh = new Mesh(new SphereGeometry(SHELL_RADIUS, 48, 24), material);
+  const mesh = new Mesh(new SphereGeometry(1 + SHELL_ALTITUDE, 48, 24), material);
   mesh.renderOrder = RENDER_ORDER.atmosphere;
 
   return {

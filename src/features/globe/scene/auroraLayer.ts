@@ -33,7 +33,9 @@ function listAuroraParts(): AuroraPart[] {
   // The primary model comes last, on top of the others.
   const models = [...OVAL_MODEL_IDS].reverse();
   return [
-    ...ovalSurfaces.flatMap((surface) => models.map((model) => ({ ...surface, layerId: model, model }))),
+    ...ovalSurfaces.flatMap((surface) =>
+      models.map((model) => ({ ...surface, layerId: model, model })),
+    ),
     { layerId: 'cusp', model: 'kpBoundary', geometry: cusp, shaders: CUSP_SHADERS },
   ];
 }

@@ -25,7 +25,7 @@ const FRAGMENT_PRELUDE = /* glsl */ `
 
   // Saturated where the light is faint, and whiter at its core.
   vec3 getEmissionColor(float coreFraction) {
-    return 1.15 * mix(uAuroraColor * uAuroraColor, mix(uAuroraColor, vec3(1.0), 0.15), coreFraction);
+    return 1.15 * mix(uAuroraColor * uAuroraColor, mix(uAuroraColor, vec3(1.0), 0.22), coreFraction);
   }
 
   // Premultiplied alpha. The light also hides part of the ground, or it would vanish over ice.
@@ -85,7 +85,7 @@ const ARC_GLSL = /* glsl */ `
     float bandWeight = sin(radians(180.0 * aStripFraction));
     vec2 oval = sampleOval(mltHours, aStripFraction + fold * bandWeight);
     float activity = getOvalNoise(mltHours + drift * (8.0 * aStripFraction - 3.0), 11.0, seed + 1.0);
-    return Arc(oval.x, oval.y * mix(0.35, 1.0, bandWeight) * mix(0.22, 1.0, activity * activity), activity);
+    return Arc(oval.x, oval.y * mix(0.35, 1.0, bandWeight) * mix(0.3, 1.4, activity * activity), activity);
   }
 `;
 
@@ -191,11 +191,14 @@ export const CUSP_SHADERS = {
   `,
   fragmentShader: /* glsl */ `
     ${FRAGMENT_PRELUDE}
+    ${OVAL_NOISE_GLSL}
     varying vec2 vPatchOffset;
 
     void main() {
-      vec2 falloff = 1.0 - smoothstep(vec2(0.25, 0.0), vec2(1.0), abs(vPatchOffset));
-      emitLight(uAuroraColor, 0.36 * falloff.x * falloff.y, 0.92);
+      vec2 falloff = 1.0 - smoothstep(vec2(0.2, 0.0), vec2(1.0), abs(vPatchOffset));
+      float rays = getOvalNoise(2.0 * vPatchOffset.x + 0.04 * uAnimationSeconds, 120.0, 3.0);
+      float intensity = falloff.x * falloff.y * mix(falloff.y, 1.0, 0.6 * rays) * mix(0.8, 1.0, rays);
+      emitLight(getEmissionColor(0.5 * intensity * intensity), 0.3 * intensity, 0.95);
     }
   `,
 };
