@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 import path from 'node:path';
 
 import { version } from './package.json';
@@ -84,4 +85,15 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** By default Firebase registers every install with Google at launch, with alerts on or off. */
+const withoutFirebaseAutoInit: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults),
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return manifestConfig;
+  });
+
+export default withoutFirebaseAutoInit(config);
