@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -32,12 +33,15 @@ interface SheetProps {
 
 /** A bottom sheet, open while mounted. A tap outside, a drag down or the back button closes it. */
 export function Sheet({ title, subtitle, height, onClose, children }: SheetProps) {
+  const navigation = use(NavigationContext);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(useWindowDimensions().height / 2);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
+  // A modal would otherwise cover the screen that a tapped notification opens.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)

@@ -185,6 +185,14 @@ describe('a tap on an alert opens Forecast', () => {
     expect(screen.getByLabelText('Forecast tab')).toBeSelected();
   });
 
+  test('without the sheet that was open', async () => {
+    const { notifications } = await renderApp({ stored: { stations: createStations(TROMSO) } });
+    await openTab('Sky');
+    await pressControl(/Change place/);
+    await act(async () => notifications.tapNotification());
+    expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('from a pushed screen', async () => {
     const { notifications } = await openSettings();
     await pressControl(/What leaves your phone/);
