@@ -18,8 +18,8 @@ const STATUS_PILLS: Record<AlertStatus, { label: string; color: ColorName }> = {
 
 const INACTIVE_DESCRIPTIONS = {
   off: 'No alerts are sent',
-  pending: 'Waiting for the server to confirm',
-  unconfirmed: 'Tried again each time you open Ovalis',
+  pending: 'Waiting for the server',
+  unconfirmed: 'Ovalis tries again when you next open it',
   muted: 'No station has alerts on',
   blocked: 'Waiting for your permission',
 };

@@ -25,7 +25,7 @@ export function AlertsGroup() {
     <RowGroup title="Alerts">
       <SwitchRow
         title="Storm alerts"
-        description="Up to a day’s notice, even when Ovalis is closed"
+        description="Up to a day’s notice of a storm, even when Ovalis is closed"
         leading={<RowIcon name="flash-outline" />}
         value={alertsEnabled}
         onValueChange={(value) => dispatch(updateSettings({ alertsEnabled: value }))}

@@ -23,7 +23,7 @@ export function ThresholdGroup() {
     <RowGroup
       role="radiogroup"
       title="Alert me from"
-      footnote="The places show roughly how far from the poles the aurora may be seen. While it is night at your first station, an alert is silent unless the storm is within 3 hours and a station will be dark."
+      footnote="Each place is roughly where the aurora may still be seen. While it is night at your first station, an alert is silent unless the storm is within 3 hours and a station will be dark."
     >
       {THRESHOLD_OPTIONS.map(({ level, name, kp, reach, frequency }) => (
         <ListRow
@@ -31,7 +31,7 @@ export function ThresholdGroup() {
           role="radio"
           aria-checked={level === stormThreshold}
           title={`${name} · Kp ${kp}`}
-          description={`${reach}\n${frequency}`}
+          description={`As far as ${reach}\n${frequency}`}
           leading={<Pill label={`G${level}`} color={getStormColorName(level)} />}
           trailing={
             level === stormThreshold ? (

@@ -37,7 +37,7 @@ export function DisplayGroup() {
       />
       <SwitchRow
         title="Night vision"
-        description="Dim red, so your eyes stay used to the dark"
+        description="Dim red, for eyes used to the dark"
         leading={<RowIcon name="eye-outline" />}
         value={settings.nightVision}
         onValueChange={(nightVision) => dispatch(updateSettings({ nightVision }))}

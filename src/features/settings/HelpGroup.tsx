@@ -10,7 +10,7 @@ export function HelpGroup() {
       <LinkRow
         icon="shield-checkmark-outline"
         title="What leaves your phone"
-        description="No account, adverts or analytics"
+        description="Who receives what, and when"
         onPress={() => navigation.navigate('Privacy')}
       />
       <LinkRow

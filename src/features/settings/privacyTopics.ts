@@ -13,7 +13,7 @@ export const PRIVACY_TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'phone-portrait-outline',
     title: 'Kept on your phone',
-    summary: 'No account, adverts or analytics',
+    summary: 'No account and no adverts',
     paragraphs: [
       'The oval, your chances and the sky are worked out on your phone. Your stations and settings are saved there, and in its backups if you make them. Your location is saved only if you make it a station.',
       'Each service below sees your internet address, as any website does.',
