@@ -13,6 +13,7 @@ import { clockSlice } from './clock';
 import { forecastSlice } from './forecast';
 import { locationSlice } from './location';
 import { noticeSlice } from './notice';
+import { satellitesSlice } from './satellites';
 import { settingsSlice } from './settings';
 import { stationsSlice } from './stations';
 import { storageFaultsSlice } from './storageFaults';
@@ -23,6 +24,7 @@ export const rootReducer = combineSlices(
   forecastSlice,
   locationSlice,
   noticeSlice,
+  satellitesSlice,
   settingsSlice,
   stationsSlice,
   storageFaultsSlice,

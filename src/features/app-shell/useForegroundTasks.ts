@@ -7,6 +7,7 @@ import { syncClock } from '@/state/clock';
 import { refreshForecast } from '@/state/forecast';
 import { useAppDispatch } from '@/state/hooks';
 import { locateDeviceSilently } from '@/state/location';
+import { refreshTlesIfDue } from '@/state/satellites';
 
 const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
@@ -20,6 +21,7 @@ export function useForegroundTasks(): void {
     if (!isAppActive) return;
     const refreshData = () => {
       void dispatch(refreshForecast());
+      void dispatch(refreshTlesIfDue());
       void dispatch(locateDeviceSilently());
     };
 

@@ -5,6 +5,7 @@ import {
   solarWindSchema,
   spaceWeatherOutlookSchema,
 } from '@/domain/forecast/types';
+import { satelliteTleSchema } from '@/domain/satellites/tle';
 import { settingsSchema } from '@/domain/settings/settings';
 import { stationSchema } from '@/domain/stations/station';
 
@@ -58,6 +59,14 @@ export const STORED_DOCUMENTS: readonly StoredDocument[] = [
         outlook: parseRecords(spaceWeatherOutlookSchema.nullable(), [outlook]).at(0) ?? null,
         solarWind: parseRecords(solarWindSchema.nullable(), [solarWind]).at(0) ?? null,
       };
+    },
+  },
+  {
+    key: 'ovalis/satellites',
+    label: 'satellite orbits',
+    selectData: (state) => state.satellites.tles,
+    restoreData(state, data, parseRecords) {
+      state.satellites.tles = parseRecords(satelliteTleSchema, data);
     },
   },
 ];
