@@ -25,8 +25,8 @@ export function SkyScreen() {
           <ScreenTitle overline="Where to look" title="Compass" />
           <MessageState
             picture="compass-outline"
-            title="Where are you watching from?"
-            message="The compass shows the aurora, the Moon and the Sun in the sky above that place."
+            title="Choose your place"
+            message="See where the aurora, the Moon and the Sun stand in your sky."
           >
             <ObserverActions />
           </MessageState>

@@ -25,7 +25,7 @@ export function SunMoonScreen({ route: { params } }: StackScreenProps<'SunMoon'>
             <ScreenTitle overline="Rise and set" title="Sun & Moon" />
             <MessageState
               picture="moon-outline"
-              title="Where are you watching from?"
+              title="Choose your place"
               message="Sunset, moonrise and the dark hours differ from place to place."
             >
               <ObserverActions />

@@ -33,9 +33,13 @@ export function formatDarkMoonlessHours(
   };
 }
 
+/** Each end is truncated as its displayed time is, so that the total agrees with the times. */
 function countMinutes(ranges: readonly TimeRange[]): number {
-  const totalMs = ranges.reduce((sumMs, { startMs, endMs }) => sumMs + endMs - startMs, 0);
-  return Math.round(totalMs / MINUTE_MS);
+  return ranges.reduce(
+    (total, { startMs, endMs }) =>
+      total + Math.floor(endMs / MINUTE_MS) - Math.floor(startMs / MINUTE_MS),
+    0,
+  );
 }
 
 /** "45 min", "2 h" or "2 h 45 min". */

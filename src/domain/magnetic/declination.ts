@@ -1,6 +1,5 @@
 import { model as getWorldMagneticModel } from 'geomagnetism';
 
-import { normalizeAzimuth } from '../geo/angles';
 import type { GeoPosition } from '../geo/position';
 import { clamp } from '../math';
 
@@ -12,9 +11,4 @@ const LAST_MODEL_MS = Date.UTC(2029, 10, 13);
 export function getMagneticDeclination({ lat, lon }: GeoPosition, timeMs: number): number {
   const date = new Date(clamp(timeMs, FIRST_MODEL_MS, LAST_MODEL_MS));
   return getWorldMagneticModel(date).point([lat, lon]).decl;
-}
-
-/** The result is in [0, 360). */
-export function convertToTrueHeading(magneticHeadingDeg: number, declinationDeg: number): number {
-  return normalizeAzimuth(magneticHeadingDeg + declinationDeg);
 }

@@ -36,7 +36,7 @@ export function CameraList({ observer }: { observer: Observer | null }) {
           </ScreenTitle>
           <AppText color="textSecondary">
             {observer
-              ? 'Check for clouds and aurora before you go out.'
+              ? 'Check the real sky before you go out.'
               : 'Choose a place to see the nearest cameras first.'}
           </AppText>
           <OfflineBanner />

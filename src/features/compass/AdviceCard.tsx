@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   // Two lines are reserved so that the scrubber does not move under the finger.
   detailRow: { flexDirection: 'row', minHeight: 2 * DETAIL_LINE_HEIGHT, marginTop: 2 },
   detail: { flex: 1, fontSize: 13, lineHeight: DETAIL_LINE_HEIGHT },
-  retry: { marginRight: -spacing.sm },
+  retry: { marginRight: -spacing.sm, marginTop: -spacing.md },
 });

@@ -1,14 +1,14 @@
-import { type ReactNode, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { MoonPhaseIcon } from '@/components/MoonPhaseIcon';
+import { SunOrMoonIcon } from '@/components/SunOrMoonIcon';
 import {
   formatIllumination,
   formatMoonAge,
   formatSkyDirection,
+  type SunOrMoon,
   TWILIGHT_LABELS,
 } from '@/domain/astronomy/bodyText';
 import { getMoonPhase, getMoonPhaseName } from '@/domain/astronomy/moon';
@@ -16,70 +16,70 @@ import { getTwilightPhase } from '@/domain/astronomy/twilight';
 import type { SkySnapshot } from '@/domain/compass/skySnapshot';
 import { spacing } from '@/theme/tokens';
 
-const ICON_SIZE = 32;
+const ICON_SIZE = 28;
 
-export function BodyCards({
-  snapshot: { position, timeMs, sun, moon },
-}: {
-  snapshot: SkySnapshot;
-}) {
+export function BodyCards({ snapshot }: { snapshot: SkySnapshot }) {
+  const { timeMs, sun } = snapshot;
   const phase = useMemo(() => getMoonPhase(timeMs), [timeMs]);
   return (
     <View style={styles.row}>
       <BodyCard
+        body="moon"
+        snapshot={snapshot}
         title={`Moon · ${formatIllumination(phase)}`}
-        details={[formatSkyDirection(moon), formatMoonAge(phase)]}
-      >
-        <View accessible role="img" aria-label={getMoonPhaseName(phase.phaseAngleDeg)}>
-          <MoonPhaseIcon observer={position} timeMs={timeMs} size={ICON_SIZE} />
-        </View>
-      </BodyCard>
+        spokenTitle={`Moon. ${getMoonPhaseName(phase.phaseAngleDeg)}, ${formatIllumination(phase)} lit`}
+        detail={formatMoonAge(phase)}
+      />
       <BodyCard
+        body="sun"
+        snapshot={snapshot}
         title="Sun"
-        details={[formatSkyDirection(sun), TWILIGHT_LABELS[getTwilightPhase(sun.elevationDeg)]]}
-      >
-        <Icon name="sunny" size={ICON_SIZE} color="sun" />
-      </BodyCard>
+        detail={TWILIGHT_LABELS[getTwilightPhase(sun.elevationDeg)]}
+      />
     </View>
   );
 }
 
 interface BodyCardProps {
+  body: SunOrMoon;
+  snapshot: SkySnapshot;
   title: string;
-  details: string[];
-  /** The icon. */
-  children: ReactNode;
+  spokenTitle?: string;
+  detail: string;
 }
 
-function BodyCard({ title, details, children }: BodyCardProps) {
+function BodyCard({ body, snapshot, title, spokenTitle = title, detail }: BodyCardProps) {
+  const directionText = formatSkyDirection(snapshot[body]);
   return (
-    <Card style={styles.card}>
-      {children}
-      <View accessible style={styles.text}>
-        <AppText variant="label" style={styles.title}>
-          {title}
-        </AppText>
-        {details.map((detail) => (
-          <AppText key={detail} variant="caption" style={styles.detail}>
+    <Card accessible aria-label={`${spokenTitle}. ${detail}. ${directionText}`} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText variant="label" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="caption" style={styles.detail}>
             {detail}
           </AppText>
-        ))}
+        </View>
+        <SunOrMoonIcon
+          body={body}
+          observer={snapshot.position}
+          timeMs={snapshot.timeMs}
+          size={ICON_SIZE}
+        />
       </View>
+      <AppText variant="caption" style={styles.detail}>
+        {directionText}
+      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  card: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    paddingLeft: 10,
-    paddingRight: spacing.xs,
-  },
-  text: { flex: 1 },
+  card: { flex: 1, gap: 0, paddingVertical: spacing.sm, paddingRight: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
   title: { fontSize: 14 },
   detail: { lineHeight: 15 },
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenVisible } from '@/components/useIsScreenVisible';
 import { useScrollContentStyle } from '@/components/useScrollContentStyle';
@@ -11,14 +12,15 @@ import { spacing } from '@/theme/tokens';
 
 import { AdviceCard } from './AdviceCard';
 import { BodyCards } from './BodyCards';
-import { CompassDial } from './CompassDial';
 import { CompassTitle } from './CompassTitle';
-import { DialLegend } from './DialLegend';
+import { DialArea } from './DialArea';
 import { useHeading } from './useHeading';
 import { useSkySnapshot } from './useSkySnapshot';
 
 const MIN_DIAL_SIZE = 240;
-const MIN_FULL_LAYOUT_HEIGHT = 730;
+/** With less height between the safe area insets, the screen has to scroll. */
+const MIN_FULL_LAYOUT_HEIGHT = 700;
+const SHORT_SCREEN_DIAL_RATIO = 0.41;
 
 interface CompassContentProps {
   observer: Observer;
@@ -26,11 +28,11 @@ interface CompassContentProps {
   tiles?: ReactNode;
 }
 
-/** The dial takes the height that the title and the cards leave. */
 export function CompassContent({ observer, tiles }: CompassContentProps) {
   const contentStyle = useScrollContentStyle();
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
-  const [dialSize, setDialSize] = useState(MIN_DIAL_SIZE);
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const isShortScreen = safeHeight < MIN_FULL_LAYOUT_HEIGHT;
   const { headingDeg, motionStatus } = useHeading(observer);
 
   // A hidden tab stays mounted, and keeps its last time instead of recomputing the sky.
@@ -44,15 +46,11 @@ export function CompassContent({ observer, tiles }: CompassContentProps) {
       <CompassTitle headingDeg={headingDeg} motionStatus={motionStatus} />
       <OfflineBanner />
       {isShortScreen && tiles}
-      <View
-        style={styles.dialArea}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setDialSize(Math.max(MIN_DIAL_SIZE, Math.floor(Math.min(layout.width, layout.height))))
-        }
-      >
-        <CompassDial snapshot={snapshot} headingDeg={headingDeg} size={dialSize} />
-        {snapshot.aurora && <DialLegend aurora={snapshot.aurora} />}
-      </View>
+      <DialArea
+        snapshot={snapshot}
+        headingDeg={headingDeg}
+        minSize={isShortScreen ? SHORT_SCREEN_DIAL_RATIO * safeHeight : MIN_DIAL_SIZE}
+      />
       <AdviceCard
         observer={observer}
         snapshot={snapshot}
@@ -67,5 +65,4 @@ export function CompassContent({ observer, tiles }: CompassContentProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm },
-  dialArea: { flexGrow: 1, justifyContent: 'center', minHeight: MIN_DIAL_SIZE },
 });

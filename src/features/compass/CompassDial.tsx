@@ -80,7 +80,7 @@ export function CompassDial({ snapshot, headingDeg, size }: CompassDialProps) {
         ))}
         {layOutDialLabels(snapshot, radius, units).map(({ title, value, ...point }) => (
           <PlotItem key={title} point={point} style={uprightStyle}>
-            <AppText allowFontScaling={false} style={value ? styles.label : styles.ringLabel}>
+            <AppText allowFontScaling={false} style={[styles.label, !value && styles.ringLabel]}>
               {value ? `${title}\n${value}` : title}
             </AppText>
           </PlotItem>
@@ -116,5 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: addOpacity(colors.background, 0.45),
   },
-  ringLabel: { fontSize: 10, opacity: 0.8 },
+  ringLabel: { fontSize: 10, fontWeight: '400', paddingVertical: 0 },
 }));

@@ -17,9 +17,9 @@ import {
 export const POINTER_LENGTH_RATIO = 0.78;
 export const MARKER_RADIUS = 13;
 
-const BODY_LABEL_RADIUS = 20;
+const BODY_LABEL_RADIUS = 21;
 const POINTER_LABEL_RADIUS = 30;
-const RING_LABEL_RADIUS = 11;
+const RING_LABEL_RADIUS = 12;
 const LINE_CLEARANCE = 7;
 const POINTER_SAMPLE_FRACTIONS = [0.2, 0.35, 0.5, 0.65, 0.8, 0.95];
 /** In order of preference, relative to the direction of the plot's centre. */

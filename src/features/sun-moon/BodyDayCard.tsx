@@ -12,12 +12,14 @@ import {
 import { getBodyName } from '@/domain/astronomy/celestialBody';
 import { getMoonPhase, getMoonPhaseName } from '@/domain/astronomy/moon';
 import { getHorizontalPosition } from '@/domain/astronomy/positions';
-import type { RiseSetEvent } from '@/domain/astronomy/riseSet';
+import { isAboveHorizon, type RiseSetEvent } from '@/domain/astronomy/riseSet';
 import type { BodyDay } from '@/domain/astronomy/sunMoonDay';
 import { formatAzimuth } from '@/domain/geo/format';
 import type { Observer } from '@/domain/stations/station';
 import { useTimeFormatter } from '@/features/observer/useTimeFormatter';
 import { spacing } from '@/theme/tokens';
+
+const ICON_SIZES = { sun: 22, moon: 36 };
 
 interface BodyDayCardProps {
   body: SunOrMoon;
@@ -41,13 +43,21 @@ export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCar
       }));
   const transitEntries = transits.map(({ timeMs, elevationDeg }) => ({
     timeText: formatTime(timeMs),
-    angleText: formatElevation(elevationDeg),
+    // Refraction shows a body that is geometrically just below the horizon.
+    angleText: formatElevation(
+      isAboveHorizon(body, observer, timeMs) ? Math.max(0, elevationDeg) : elevationDeg,
+    ),
   }));
 
   return (
     <Card role="group" aria-label={getBodyName(body)} style={styles.card}>
       <View style={styles.header}>
-        <SunOrMoonIcon body={body} observer={observer} timeMs={phaseTimeMs} size={36} />
+        <SunOrMoonIcon
+          body={body}
+          observer={observer}
+          timeMs={phaseTimeMs}
+          size={ICON_SIZES[body]}
+        />
         <View style={styles.column}>
           <AppText variant="heading" role="heading">
             {getBodyName(body)}
@@ -113,8 +123,8 @@ function formatMoonPhase(timeMs: number): string {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   allDay: { flex: 2, justifyContent: 'flex-end' },

@@ -1,7 +1,7 @@
 import type { SunMoonDay } from '@/domain/astronomy/sunMoonDay';
 import type { TimeRange } from '@/domain/time/duration';
 
-export const CHART_HEIGHT = 164;
+export const CHART_HEIGHT = 150;
 const PADDING_DEG = 10;
 const TICKS_DEG = [-60, -30, 0, 30, 60];
 const FINE_TICKS_DEG = [-40, -20, 0, 20, 40];
