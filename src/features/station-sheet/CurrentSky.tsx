@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { Observer } from '@/domain/stations/station';
 import { CHANCE_LABELS, formatInstantHeadline } from '@/domain/tonight/instantText';
+import { SkyPlot } from '@/features/compass/SkyPlot';
 import { EpochChip } from '@/features/forecast/EpochChip';
 import { ForecastBadges } from '@/features/forecast/ForecastBadges';
 import { useVisibilityStatus } from '@/features/tonight/useVisibilityStatus';
 import { spacing } from '@/theme/tokens';
 
+const SKY_PLOT_SIZE = 136;
 const NO_FORECAST_HEADLINE = { title: CHANCE_LABELS.unknown, detail: 'Connect to load forecast' };
 
 /** The chance and the oval's status at present. */
@@ -23,6 +25,7 @@ export function CurrentSky({ observer }: { observer: Observer }) {
         <ForecastBadges />
         <EpochChip />
       </View>
+      <SkyPlot observer={observer} size={SKY_PLOT_SIZE} />
     </View>
   );
 }
