@@ -1,22 +1,16 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AxisLabels } from '@/components/AxisLabels';
+import { Scrubber } from '@/components/Scrubber';
 import type { KpSlot } from '@/domain/forecast/kpChart';
-import { clamp } from '@/domain/math';
 import { spacing } from '@/theme/tokens';
 
 import { KpBar } from './KpBar';
 import { KpChartBackdrop } from './KpChartBackdrop';
 import { KpChartMarkers } from './KpChartMarkers';
-import { PLOT_HEIGHT } from './chartScale';
+import { KP_AXIS_WIDTH, PLOT_HEIGHT } from './chartScale';
 import { formatChartSummary, formatSlotValue } from './chartText';
 import type { KpChartData } from './useKpChart';
-
-/** Points of travel after which a drag counts as a slide or as a scroll. */
-const DRAG_THRESHOLDS: [number, number] = [-8, 8];
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface KpChartProps {
   chart: KpChartData;
@@ -24,43 +18,19 @@ interface KpChartProps {
   onSelect: (slotStartMs: number) => void;
 }
 
-/** The bars. A tap, a horizontal slide or a screen reader's adjust gesture selects one. */
 export function KpChart({ chart, selectedSlot, onSelect }: KpChartProps) {
   const { range, slots, currentSlot, peakBin, nowMs, formatter } = chart;
-  const [plotWidth, setPlotWidth] = useState(1);
   const spokenSlot = selectedSlot ?? currentSlot ?? slots[0];
-
-  const selectIndex = (index: number) => onSelect(slots[clamp(index, 0, slots.length - 1)].startMs);
-  const selectAtTouch = ({ x }: { x: number }) =>
-    selectIndex(Math.floor((x / plotWidth) * slots.length));
-
-  const slideGesture = Gesture.Pan()
-    .withTestId('kp-chart-slide')
-    .runOnJS(true)
-    .activeOffsetX(DRAG_THRESHOLDS)
-    .failOffsetY(DRAG_THRESHOLDS)
-    .onUpdate(selectAtTouch);
-  const tapGesture = Gesture.Tap()
-    .withTestId('kp-chart-tap')
-    .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLDS[1])
-    .onStart(selectAtTouch);
-
   return (
     <View style={styles.chart}>
-      <GestureDetector gesture={Gesture.Race(slideGesture, tapGesture)} touchAction="pan-y">
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={formatChartSummary(range, peakBin, formatter)}
-          aria-valuetext={formatSlotValue(spokenSlot, nowMs, formatter)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            selectIndex(slots.indexOf(spokenSlot) + (actionName === 'increment' ? 1 : -1))
-          }
-          onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
-          style={styles.plot}
-        >
+      <Scrubber
+        label={formatChartSummary(range, peakBin, formatter)}
+        valueText={formatSlotValue(spokenSlot, nowMs, formatter)}
+        index={slots.indexOf(spokenSlot)}
+        count={slots.length}
+        onIndexChange={(index) => onSelect(slots[index].startMs)}
+      >
+        <View style={styles.plot}>
           <KpChartBackdrop chart={chart} />
           {slots.map((slot) => (
             <KpBar
@@ -72,7 +42,7 @@ export function KpChart({ chart, selectedSlot, onSelect }: KpChartProps) {
           ))}
           <KpChartMarkers chart={chart} />
         </View>
-      </GestureDetector>
+      </Scrubber>
       <AxisLabels labels={chart.dayLabels} />
     </View>
   );
@@ -80,6 +50,6 @@ export function KpChart({ chart, selectedSlot, onSelect }: KpChartProps) {
 
 const styles = StyleSheet.create({
   // The margins hold the labels that the backdrop and the markers draw outside the plot.
-  chart: { marginTop: spacing.lg, marginLeft: 14, marginRight: spacing.lg },
+  chart: { marginTop: spacing.lg, marginLeft: KP_AXIS_WIDTH, marginRight: spacing.lg },
   plot: { flexDirection: 'row', height: PLOT_HEIGHT },
 });

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
-import { getKpHeight, getWidthPercent } from './chartScale';
+import { getKpHeight, getWidthPercent, KP_AXIS_WIDTH } from './chartScale';
 import type { KpChartData } from './useKpChart';
 
 const GRID_KP_VALUES = [0, 3, 6, 9];
@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: 1,
     backgroundColor: addOpacity(colors.textSecondary, 0.12),
   },
-  gridLabel: { position: 'absolute', left: -14, top: -8, height: 21 },
+  gridLabel: { position: 'absolute', left: -KP_AXIS_WIDTH, top: -8, height: 21 },
   midnightTick: {
     position: 'absolute',
     top: '100%',

@@ -5,6 +5,7 @@ import type { TimeRange } from '@/domain/time/duration';
 import type { TimeFormatter } from '@/domain/time/timeFormatter';
 
 export const PLOT_HEIGHT = 135;
+export const KP_AXIS_WIDTH = 14;
 
 export interface DayLabel extends AxisLabel {
   /** The day's local midnight, or the start of the chart. */
