@@ -48,9 +48,7 @@ export function SolarWindCard() {
           ? `Measured at ${timeText}. The wind may have changed since.`
           : formatBzEffect(solarWind.bzNt)}
       </AppText>
-      <AppText variant="caption">
-        The best displays need a southward Bz and a fast, dense wind.
-      </AppText>
+      <AppText variant="caption">Best for aurora: southward Bz and a fast, dense wind.</AppText>
     </Card>
   );
 }

@@ -10,6 +10,8 @@ import { addOpacity } from '@/theme/colors';
 import { formatChanceChanges, getHourLabels } from './stripText';
 import type { FormattedNight } from './useTonight';
 
+/** The last hours of a night are subdivided, so that the cells stay narrow. */
+const PREFERRED_CELL_COUNT = 30;
 const FILL_HEIGHTS = { low: '30%', fair: '62%', high: '100%' } as const;
 
 interface NightStripProps {
@@ -19,19 +21,21 @@ interface NightStripProps {
 }
 
 /**
- * One cell for each half hour, filled as high as its chance and brightest in the best window.
+ * The half hours of a night, each filled as high as its chance, and brightest in the best window.
  * A cell without a forecast is only an outline.
  */
 export const NightStrip = memo(function NightStrip({ night, size }: NightStripProps) {
   const styles = useStyles();
   const formatter = useTimeFormatter(night.timeZone);
   const { steps, outcome } = night;
+  const cellsPerStep = Math.max(1, Math.floor(PREFERRED_CELL_COUNT / steps.length));
+  const cells = steps.flatMap((step) => Array.from({ length: cellsPerStep }, () => step));
   return (
     <View accessible role="img" aria-label={formatChanceChanges(steps, formatter)}>
       <View style={[styles.cells, styles[size]]}>
-        {steps.map(({ timeMs, chance }) => (
+        {cells.map(({ timeMs, chance }, index) => (
           <View
-            key={timeMs}
+            key={index}
             style={[styles.cell, chance === 'unknown' ? styles.outline : styles.track]}
           >
             {chance !== 'none' && chance !== 'unknown' && (
