@@ -10,6 +10,9 @@ import { useLinks } from '@/features/app-shell/useLinks';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+/** The largest scale at which "Compass" fits a quarter of a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.25;
+
 interface StationAction {
   label: string;
   icon: IconName;
@@ -39,7 +42,13 @@ export function StationActions({ observer, onClose }: StationActionsProps) {
           }}
         >
           <Icon name={icon} size={22} color="accent" />
-          <AppText variant="captionBold">{label}</AppText>
+          <AppText
+            variant="captionBold"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
         </Touchable>
       ))}
     </View>
@@ -82,16 +91,17 @@ function useStationActions(observer: Observer): StationAction[] {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.md },
   tile: {
-    flexGrow: 1,
+    flex: 1,
+    justifyContent: 'flex-start',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
+  label: { textAlign: 'center' },
 }));

@@ -54,9 +54,10 @@ function BulletinCard({ outlook }: { outlook: SpaceWeatherOutlook }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
-  days: { flexDirection: 'row', gap: spacing.xs },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   day: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '31%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
