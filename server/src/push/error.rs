@@ -39,10 +39,39 @@ impl PushErrorKind {
 
 impl From<reqwest::Error> for PushError {
     fn from(error: reqwest::Error) -> Self {
-        let kind =
-            if error.is_connect() { PushErrorKind::NOT_SENT } else { PushErrorKind::Unconfirmed };
         // An APNs URL contains the device's token.
-        let reason = format!("{:#}", anyhow::Error::from(error.without_url()));
-        Self { kind, reason }
+        let error = anyhow::Error::from(error.without_url());
+        Self { kind: classify_transport_error(&error), reason: format!("{error:#}") }
+    }
+}
+
+/// A request was never sent if no connection was made, or if hyper canceled it because the
+/// connection closed while the request was still queued.
+fn classify_transport_error(error: &anyhow::Error) -> PushErrorKind {
+    let was_never_sent = error.chain().any(|cause| {
+        cause.downcast_ref().is_some_and(reqwest::Error::is_connect)
+            || cause.downcast_ref().is_some_and(hyper::Error::is_canceled)
+    });
+    if was_never_sent { PushErrorKind::NOT_SENT } else { PushErrorKind::Unconfirmed }
+}
+
+#[cfg(test)]
+mod tests {
+    use hyper::Request;
+    use hyper::client::conn::http1::handshake;
+    use hyper_util::rt::TokioIo;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn a_request_that_was_queued_on_a_closing_connection_may_be_retried() {
+        let (stream, _peer) = tokio::io::duplex(1024);
+        let (mut sender, connection) = handshake(TokioIo::new(stream)).await.unwrap();
+        let response = sender.send_request(Request::new(String::new()));
+
+        drop(connection);
+
+        let error = anyhow::Error::from(response.await.unwrap_err());
+        assert_eq!(classify_transport_error(&error), PushErrorKind::NOT_SENT);
     }
 }
