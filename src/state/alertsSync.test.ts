@@ -1,12 +1,14 @@
 import { SECOND_MS } from '@/domain/time/duration';
 import { FakeStorage } from '@test/FakeStorage';
 import { createFakeServices } from '@test/createFakeServices';
+import { createStations, HOBART, TROMSO } from '@test/fixtures';
 
 import { selectAlertFailure, selectAlertStatus } from './alerts';
 import { refreshAlerts } from './alertsSync';
 import { dismissNotice, selectNotice } from './notice';
 import { loadStore } from './persistence/loadStore';
 import { updateSettings } from './settings';
+import { deleteStation, saveStation } from './stations';
 
 const ENABLED = { settings: { alertsEnabled: true } };
 const FAILURE_NOTICE = 'Could not update your storm alerts. Settings has the details.';
@@ -129,6 +131,28 @@ describe('requests', () => {
     await launchStore(ENABLED);
     await launchStore();
     expect(listRegistrations()).toEqual([]);
+  });
+});
+
+describe('stations', () => {
+  const stations = createStations({ ...TROMSO, notify: true }, { ...HOBART, notify: true });
+
+  beforeEach(() => launchStore({ ...ENABLED, stations }));
+
+  test('a deleted station leaves the registration', async () => {
+    await dispatchAction(deleteStation(stations[0].id));
+    expect(listRegistrations()[0].stations).toEqual([{ lat: -42.9, lon: 147.3 }]);
+  });
+
+  test('muting the last station unregisters', async () => {
+    for (const station of stations)
+      await dispatchAction(saveStation({ ...station, notify: false }));
+    expect(listRegistrations()).toEqual([]);
+  });
+
+  test('renaming a station sends nothing', async () => {
+    await dispatchAction(saveStation({ ...stations[0], name: 'Home' }));
+    expect(services.pushGateway.register).toHaveBeenCalledTimes(1);
   });
 });
 

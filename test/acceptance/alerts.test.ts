@@ -11,6 +11,7 @@ import {
   restartApp,
   setAppState,
 } from '@test/renderApp';
+import { fillFields } from '@test/stationActions';
 
 const ENABLED = { alertsEnabled: true };
 
@@ -72,6 +73,28 @@ describe('registration', () => {
     pushGateway.mode = 'normal';
     await returnToForeground();
     expect(getStatusRow()).toHaveTextContent(/Active/);
+  });
+});
+
+describe('saving a station with its alerts on', () => {
+  async function saveNotifyingStation() {
+    const services = await renderApp();
+    await openTab('Stations');
+    await pressControl('Add station');
+    await fillFields({ Name: 'Camp A', Latitude: '69.63', Longitude: '19.04' });
+    await toggleAlerts();
+    await pressControl('Save');
+    return services;
+  }
+
+  test('asks for permission', async () => {
+    const { notifications } = await saveNotifyingStation();
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('registers its rounded position', async () => {
+    const { pushGateway } = await saveNotifyingStation();
+    expect(listRegistrations(pushGateway)[0].stations).toEqual([{ lat: 69.6, lon: 19 }]);
   });
 });
 
