@@ -9,7 +9,7 @@ export async function drawFrames() {
   await advanceTime(100);
 }
 
-async function fireGesture(testId, ...activeEvents) {
+export async function fireGesture(testId, ...activeEvents) {
   const events = activeEvents.map((event) => ({ ...event, state: State.ACTIVE }));
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
   await drawFrames();

@@ -49,6 +49,10 @@ export async function setAppState(state) {
   await act(async () => appStateListeners.forEach((listener) => listener(state)));
 }
 
+export function countAppStateListeners() {
+  return appStateListeners.size;
+}
+
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);

@@ -6,6 +6,7 @@ import { CompassScreen } from '@/screens/CompassScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { StationEditorScreen } from '@/screens/StationEditorScreen';
+import { SkyViewScreen } from '@/screens/SkyViewScreen';
 import { SunMoonScreen } from '@/screens/SunMoonScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -33,6 +34,7 @@ export function RootNavigator() {
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="Compass" component={CompassScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="SkyView" component={SkyViewScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="SunMoon" component={SunMoonScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Cameras" component={CamerasScreen} />
         <Stack.Screen

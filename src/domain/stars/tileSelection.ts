@@ -5,7 +5,7 @@ import type { Vector } from '../geo/vector';
 /** At this zoom the limiting magnitude is well past the faintest star. */
 export const MIN_FIELD_OF_VIEW_DEG = 1;
 
-const NAKED_EYE_MAGNITUDE = 6.5;
+export const NAKED_EYE_MAGNITUDE = 6.5;
 const NAKED_EYE_FIELD_OF_VIEW_DEG = 70;
 /** Keeps the number of stars on screen roughly constant until the catalogue runs out. */
 const MAGNITUDES_PER_TENFOLD_ZOOM = 5.5;

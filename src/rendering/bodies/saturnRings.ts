@@ -3,6 +3,9 @@ import { DoubleSide, type IUniform, Mesh, RingGeometry, type Vector3 } from 'thr
 import { createMaterial } from '../createMaterial';
 import type { RenderContext } from '../types';
 
+/** The outer edge, in planet radii. */
+export const SATURN_RING_RADIUS = 2.27;
+
 const VERTEX_SHADER = /* glsl */ `
   varying vec3 vBodyPosition;
   varying vec3 vCameraDirection;
@@ -36,7 +39,7 @@ const FRAGMENT_SHADER = /* glsl */ `
     // The C, B and A rings, in planet radii. The Cassini division separates the last two.
     float opacity = 0.25 * getRingCoverage(radius, 1.24, 1.53)
       + 0.95 * getRingCoverage(radius, 1.53, 1.95)
-      + 0.68 * getRingCoverage(radius, 2.03, 2.27);
+      + 0.68 * getRingCoverage(radius, 2.03, ${SATURN_RING_RADIUS});
     vec3 color = vec3(0.9, 0.82, 0.66) * mix(0.1, 1.0, getClearance(uSunDirection));
     gl_FragColor = vec4(applyNightVision(color), opacity * getClearance(normalize(vCameraDirection)));
   }

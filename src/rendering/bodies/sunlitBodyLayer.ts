@@ -48,7 +48,7 @@ const SURFACE_GLSL = /* glsl */ `
     float sunCosine = max(dot(normal, uSunDirection), 0.0);
     // The Lommel-Seeliger term keeps a fully lit disc bright out to its limb.
     float reflectance = mix(sunCosine, 2.0 * sunCosine / (sunCosine + viewCosine + 0.02), 0.6);
-    return sampleEquirectangular(uMap, normal) * (AMBIENT_LIGHT + 1.15 * pow(reflectance, 0.6));
+    return sampleEquirectangular(uMap, normal) * (AMBIENT_LIGHT + pow(reflectance, 0.6));
   }
 `;
 

@@ -1,4 +1,12 @@
-import { AdditiveBlending, Matrix4, type Object3D, type ShaderMaterialParameters } from 'three';
+import {
+  AdditiveBlending,
+  Matrix4,
+  type Mesh,
+  type Object3D,
+  type Points,
+  type ShaderMaterialParameters,
+  Sphere,
+} from 'three';
 
 import type { RotationMatrix } from '@/domain/astronomy/frames';
 
@@ -34,11 +42,21 @@ export const BACKGROUND_MATERIAL_PARAMETERS: ShaderMaterialParameters = {
 
 const BACKGROUND_RENDER_ORDER = -100;
 
-/** Draws `object` before every other one, which therefore covers it. */
-export function markAsBackground<Drawable extends Object3D>(object: Drawable): Drawable {
-  object.renderOrder = BACKGROUND_RENDER_ORDER;
+/** For an object that its vertex shader positions, so that its bounds can neither cull nor sort it. */
+export function setFixedRenderOrder<Drawable extends Mesh | Points>(
+  object: Drawable,
+  renderOrder: number,
+): Drawable {
+  object.renderOrder = renderOrder;
   object.frustumCulled = false;
+  // Otherwise three scans every vertex to compute one.
+  object.geometry.boundingSphere = new Sphere();
   return object;
+}
+
+/** Draws `object` before every other one, which therefore covers it. */
+export function markAsBackground<Drawable extends Mesh | Points>(object: Drawable): Drawable {
+  return setFixedRenderOrder(object, BACKGROUND_RENDER_ORDER);
 }
 
 /** The matrix converts from the frame of `object` to that of its parent. */

@@ -18,10 +18,10 @@ export const DRAW_STAR_GLSL = /* glsl */ `
   // A Gaussian core and a halo, which grow with the star's magnitudes above the limit.
   void drawStar(vec3 direction, float magnitude, float colorIndex) {
     float excess = clamp(uLimitingMagnitude - magnitude, 0.0, 10.5);
-    float sigmaPixels = max((0.4 + 0.032 * pow(excess, 1.8)) * uPixelRatio, 0.6);
+    float sigmaPixels = max((0.44 + 0.034 * pow(excess, 1.8)) * uPixelRatio, 0.6);
     float haloFraction = smoothstep(2.5, 7.0, excess);
     vColor = getStarColor(colorIndex);
-    vCoreIntensity = smoothstep(0.0, 0.7, excess) * (0.24 + 0.27 * excess);
+    vCoreIntensity = smoothstep(0.0, 0.7, excess) * (0.28 + 0.3 * excess);
     vHaloIntensity = 0.5 * haloFraction;
     vRadiusInSigmas = mix(3.0, 10.0, haloFraction);
     gl_PointSize = 2.0 * vRadiusInSigmas * sigmaPixels;

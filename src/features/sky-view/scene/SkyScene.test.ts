@@ -1,0 +1,130 @@
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { searchSky } from '@/domain/stars/searchSky';
+import { createSkySession } from '@test/createSkySession';
+import { HOBART } from '@test/fixtures';
+
+const BRIGHT_STAR_COUNT = 9110;
+const HOBART_MIDNIGHT = { observer: HOBART, timeMs: Date.parse('2027-01-10T12:30:00Z') };
+
+async function trackObject(name, input = {}, bindings = {}) {
+  const sky = createSkySession({ selection: searchSky(name)[0], ...input }, bindings);
+  sky.skyCamera.setMode('tracking');
+  await sky.settleView();
+  return sky;
+}
+
+async function zoomTo(sky, fieldOfViewDeg) {
+  sky.skyCamera.animateZoom(fieldOfViewDeg);
+  await sky.settleView();
+}
+
+function findLabelAnchor({ labelPool }, text) {
+  const labels = labelPool.slots.flatMap((slot) => slot.placedLabel?.label ?? []);
+  return labels.find((label) => label.text === text)?.anchor;
+}
+
+function getOffsetSigns(sky, fromText, toText) {
+  const [from, to] = [fromText, toText].map((text) => findLabelAnchor(sky, text));
+  return { right: Math.sign(to.x - from.x), down: Math.sign(to.y - from.y) };
+}
+
+describe('orientation', () => {
+  test('from the north, Rigel is below and to the right of Betelgeuse', async () => {
+    const sky = await trackObject('Orion');
+    expect(getOffsetSigns(sky, 'Betelgeuse', 'Rigel')).toEqual({ right: 1, down: 1 });
+  });
+
+  test('from Hobart, Orion is upside down', async () => {
+    const sky = await trackObject('Orion', HOBART_MIDNIGHT);
+    expect(getOffsetSigns(sky, 'Betelgeuse', 'Rigel')).toEqual({ right: -1, down: -1 });
+  });
+
+  test('Polaris stands as high as the observer’s latitude', async () => {
+    const { skyCamera } = await trackObject('Polaris');
+    expect(Math.abs(skyCamera.elevationDeg - 69.65)).toBeLessThan(0.7);
+  });
+});
+
+describe('picking', () => {
+  test('a tap picks the star under it', async () => {
+    const sky = await trackObject('Orion');
+    const selection = sky.session.view.pickAtPoint(findLabelAnchor(sky, 'Betelgeuse'));
+    expect(selection.star.name).toBe('Betelgeuse');
+  });
+
+  test('the laser picks a planet over the faint stars around it', async () => {
+    const { session } = await trackObject('Jupiter');
+    expect(session.view.pickAtCenter()).toEqual({ kind: 'body', body: 'jupiter' });
+  });
+
+  test('with no star to hit, the laser picks the constellation', async () => {
+    const layers = { ...DEFAULT_SETTINGS.layers, stars: false };
+    const { session } = await trackObject('Vega', { layers });
+    expect(session.view.pickAtCenter().constellation.name).toBe('Lyra');
+  });
+
+  test('a tap on the ground picks nothing', async () => {
+    const sky = createSkySession();
+    await sky.settleView();
+    expect(sky.session.view.pickAtPoint({ x: 195, y: 700 })).toBeNull();
+  });
+
+  test('the laser picks once, when the view has come to rest', async () => {
+    const onLaserPick = jest.fn();
+    await trackObject('Vega', { isLaserOn: true }, { onLaserPick });
+    expect(onLaserPick.mock.calls.map(([selection]) => selection.star.name)).toEqual(['Vega']);
+  });
+});
+
+describe('the selection marker', () => {
+  async function getMarker(name) {
+    const showMarker = jest.fn();
+    await createSkySession({ selection: searchSky(name)[0] }, { showMarker }).settleView();
+    return showMarker.mock.lastCall[0];
+  }
+
+  test('facing south, the arrow points left to a star in the east', async () => {
+    expect(Math.sin((await getMarker('Regulus')).angleRad)).toBeLessThan(-0.9);
+  });
+
+  test('the arrow points down to a star below the horizon', async () => {
+    expect(Math.cos((await getMarker('Canopus')).angleRad)).toBeLessThan(-0.9);
+  });
+
+  test('a tracked star below the horizon shows through the ground', async () => {
+    expect(findLabelAnchor(await trackObject('Canopus'), 'Canopus').y).toBeCloseTo(844 / 2);
+  });
+});
+
+describe('rendering', () => {
+  test('zooming in draws stars beyond the Bright Star Catalog', async () => {
+    const sky = await trackObject('Deneb');
+    await zoomTo(sky, 3);
+    expect(sky.countDrawnPoints()).toBeGreaterThan(BRIGHT_STAR_COUNT + 10_000);
+  });
+
+  test('daylight hides the names of the stars', async () => {
+    const sky = await trackObject('Orion', {}, { getLightingElevation: () => 10 });
+    expect(findLabelAnchor(sky, 'Rigel')).toBeUndefined();
+  });
+
+  test.each([80, 3])('a steady frame at %d° makes no blocking GL call', async (fieldOfViewDeg) => {
+    const sky = await trackObject('Saturn', { isLaserOn: true });
+    await zoomTo(sky, fieldOfViewDeg);
+    sky.drawFrame();
+    expect([sky.gl.countFrames(), sky.gl.countBlockingCalls()]).toEqual([1, 0]);
+  });
+
+  test('a still sky requests no further frame', async () => {
+    const sky = await trackObject('Orion', { aurora: null });
+    expect(sky.drawFrame()).toBe(false);
+  });
+
+  test('closing frees the buffers of tiles that have left the view', async () => {
+    const sky = await trackObject('Deneb');
+    await zoomTo(sky, 3);
+    await zoomTo(sky, 100);
+    sky.session.dispose();
+    expect([...sky.gl.liveObjects].filter(({ type }) => /Buffer|Program/.test(type))).toEqual([]);
+  });
+});

@@ -1,0 +1,28 @@
+import { toRadians } from '@/domain/geo/angles';
+import { getDotProduct, type Vector } from '@/domain/geo/vector';
+
+import type { SkyFrame } from './types';
+import { isSunOrMoon, type SkyBody } from '../model/skyBodies';
+
+/** Objects this bright can be found by day too, although the sky outshines them. */
+export const DAYTIME_MAGNITUDE_LIMIT = 2;
+
+export function isHiddenByGround([, , up]: Vector, { groundTransparency }: SkyFrame): boolean {
+  return up < 0 && groundTransparency < 0.5;
+}
+
+/** The bodies that have a label and can be picked. */
+export function listMarkedBodies({ bodies, limitingMagnitude }: SkyFrame): SkyBody[] {
+  const maxMagnitude = Math.max(limitingMagnitude - 1.5, DAYTIME_MAGNITUDE_LIMIT);
+  return Object.values(bodies).filter(
+    ({ body, magnitude }) => isSunOrMoon(body) || magnitude < maxMagnitude,
+  );
+}
+
+/** A fast test of whether a J2000 unit vector is within the cone around the screen's corners. */
+export function createViewTest({ starView }: SkyFrame): (j2000Direction: Vector) => boolean {
+  const cornerTangent =
+    Math.tan(toRadians(starView.fieldOfViewDeg / 2)) * Math.hypot(1, starView.aspectRatio);
+  const minCosine = Math.cos(Math.atan(cornerTangent));
+  return (j2000Direction) => getDotProduct(j2000Direction, starView.direction) > minCosine;
+}
