@@ -156,9 +156,14 @@ describe('error messages', () => {
     expect(parseCoordinates(text, axis)).toEqual({ error });
   });
 
-  test.each(['69 39', '69 39.5', '69,65,18'])('%j is reported as ambiguous', (text) => {
-    expect(parseCoordinates(text, 'lat')).toEqual({ error: expect.stringContaining('two ways') });
-  });
+  test.each(['69 39', '69 39.5', '69,65,18', '69, 65', '69, 65 N'])(
+    '%j is reported as ambiguous',
+    (text) => {
+      expect(parseCoordinates(text, 'lat')).toEqual({
+        error: expect.stringContaining('One coordinate or two?'),
+      });
+    },
+  );
 
   test('a pasted page of text is refused', () => {
     expect(parseCoordinates('1 '.repeat(500_000), 'lat')).toEqual({

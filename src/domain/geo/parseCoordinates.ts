@@ -7,7 +7,8 @@ const AXIS_TEXTS = {
   lat: { name: 'Latitude', hemispheres: 'N or S', examples: '69.65 or 69° 39′ N' },
   lon: { name: 'Longitude', hemispheres: 'E or W', examples: '−21.9 or 21° 54′ W' },
 };
-const AMBIGUOUS_TEXT_ERROR = 'This can be read in two ways. Write 69° 39′, or a pair as 69.0, 39.0';
+const AMBIGUOUS_TEXT_ERROR =
+  'One coordinate or two? Write one as 69.5 or 69° 30′, two as 69.0, 18.0';
 
 /** One coordinate, both for a pair, or only an `error` for the user. */
 export interface ParsedCoordinates extends Partial<GeoPosition> {
@@ -24,7 +25,9 @@ export function parseCoordinates(text: string, axis: Axis): ParsedCoordinates {
   const angle = matchAngle(normalizedText);
   // Without a space, the comma in a valid angle such as "69,65" is a decimal comma.
   const pairs = angle && !normalizedText.includes(' ') ? [] : matchAnglePairs(normalizedText);
-  if (pairs.length + (angle ? 1 : 0) > 1) return { error: AMBIGUOUS_TEXT_ERROR };
+  // "69, 65" is a pair, or one angle with a stray space after its decimal comma.
+  const canBeOneAngle = matchAngle(normalizedText.replace(/ ?, ?/, ',')) !== null;
+  if (pairs.length + (canBeOneAngle ? 1 : 0) > 1) return { error: AMBIGUOUS_TEXT_ERROR };
   if (angle) return convertAngle(angle, axis);
   if (pairs.length === 1) return convertPair(...pairs[0]);
   return { error: `${name} must be a number, like ${examples}` };
