@@ -1,4 +1,3 @@
-
 import { Icon } from '@/components/Icon';
 import type { MapPickerProps } from '@/components/NativeViewsContext';
 import { clamp } from '@/domain/math';
