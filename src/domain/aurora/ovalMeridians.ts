@@ -27,13 +27,20 @@ export interface OvalMeridian extends MeridianBoundaries {
   flux: MeridianFlux | null;
 }
 
+/** The picture and the status of one instant ask for the same Kp in turn. */
+const lastResults = new Map<OvalModelId, { kp: number; meridians: readonly OvalMeridian[] }>();
+
 /** The cross-section at each of `OVAL_MLT_HOURS`, for any time, epoch and hemisphere. */
-export function computeOvalMeridians(model: OvalModelId, kp: number): OvalMeridian[] {
-  return OVAL_MLT_HOURS.map((mltHours) =>
+export function computeOvalMeridians(model: OvalModelId, kp: number): readonly OvalMeridian[] {
+  const lastResult = lastResults.get(model);
+  if (lastResult?.kp === kp) return lastResult.meridians;
+  const meridians = OVAL_MLT_HOURS.map((mltHours) =>
     model === 'kpBoundary'
       ? computeBoundaryMeridian(kp, mltHours)
       : computeFluxMeridian(model, kp, mltHours),
   );
+  lastResults.set(model, { kp, meridians });
+  return meridians;
 }
 
 function computeBoundaryMeridian(kp: number, mltHours: number): OvalMeridian {

@@ -24,7 +24,7 @@ interface GlobeCardProps {
   onPickObserver: (observer: Observer) => void;
 }
 
-/** The answer and the time slider. On a short screen the answer scrolls and the slider stays. */
+/** The answer and the time slider. It scrolls when the screen is too short for it. */
 export function GlobeCard({ input, timeline, onPickObserver }: GlobeCardProps) {
   const tabBarHeight = useBottomTabBarHeight();
   const observer = useAppSelector(selectObserver);
@@ -33,7 +33,7 @@ export function GlobeCard({ input, timeline, onPickObserver }: GlobeCardProps) {
 
   return (
     <Card isAccented style={[styles.card, { marginBottom: tabBarHeight + spacing.sm }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.answer}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {observer && hasForecast ? (
           <Touchable
             accessibilityHint={`Shows the details for ${observer.name}`}
@@ -46,8 +46,8 @@ export function GlobeCard({ input, timeline, onPickObserver }: GlobeCardProps) {
           headline
         )}
         {hasForecast ? !observer && <ObserverActions /> : <RetryButton />}
+        <TimeSlider timeline={timeline} timeZone={observer?.timeZone} />
       </ScrollView>
-      <TimeSlider timeline={timeline} timeZone={observer?.timeZone} />
     </Card>
   );
 }
@@ -59,12 +59,11 @@ function RetryButton() {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexShrink: 1,
-    gap: 0,
-    marginHorizontal: spacing.md,
+  card: { flexShrink: 1, marginHorizontal: spacing.md, padding: 0 },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  answer: { gap: spacing.sm },
 });

@@ -33,8 +33,8 @@ export const GlobeControls = memo(function GlobeControls({ camera }: { camera: O
       <View style={styles.notes}>
         <View style={styles.badges}>
           <ForecastBadges />
+          <EpochChip />
         </View>
-        <EpochChip />
         <Legend />
       </View>
       <View style={styles.buttons}>
@@ -54,12 +54,25 @@ const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
     flexDirection: 'row',
+    gap: spacing.sm,
     minHeight: MIN_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  notes: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
-  badges: { flexGrow: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
+  notes: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   buttons: { alignSelf: 'flex-end', gap: spacing.sm },
 });

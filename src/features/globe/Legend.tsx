@@ -30,8 +30,12 @@ export function Legend() {
 
 const useStyles = createThemedStyles((colors) => ({
   legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
     paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.border,

@@ -12,7 +12,8 @@ export const TonightLine = memo(function TonightLine({ observer }: { observer: O
   const { outcome, name, summary, zoneName } = useTonight(observer);
   // The other summaries contain the word "tonight" and no time.
   const hasTimes = outcome.kind === 'window' || outcome.kind === 'unknown';
-  const text = hasTimes ? [`${name}:`, summary, zoneName].filter(Boolean).join(' ') : summary;
+  const prefix = zoneName === null ? name : `${name} (${zoneName})`;
+  const text = hasTimes ? `${prefix}: ${summary}` : summary;
   return (
     <View style={styles.line}>
       <Icon name="moon" size={12} color="accent" />

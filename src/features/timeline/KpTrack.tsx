@@ -19,7 +19,7 @@ import {
   SHORT_TERM_MS,
 } from './timelineSteps';
 
-export const MAX_BAR_HEIGHT = 32;
+export const MAX_BAR_HEIGHT = 30;
 const MIN_BAR_HEIGHT = 2;
 
 const AXIS_LABELS = [SHORT_TERM_MS, DAY_MS, 2 * DAY_MS, 3 * DAY_MS].map((offsetMs) => ({

@@ -41,7 +41,9 @@ export function TimeSlider({ timeline, timeZone }: TimeSliderProps) {
           <Icon name={isPlaying ? 'pause-circle' : 'play-circle'} size={32} color="accent" />
         </Touchable>
         <View style={styles.time}>
-          <AppText variant="label">{timeText}</AppText>
+          <AppText variant="label" style={styles.timeText}>
+            {timeText}
+          </AppText>
           {stepIndex > 0 && (
             <AppText variant="caption">{formatOffset(getStepOffsetMs(stepIndex))}</AppText>
           )}
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 6,
   },
+  timeText: { flexShrink: 1, textAlign: 'center' },
   nowButton: { justifyContent: 'flex-end', paddingHorizontal: 0 },
 });

@@ -1,5 +1,7 @@
-import { type BufferGeometry, DoubleSide, Group, Mesh } from 'three';
+import { DoubleSide, Group, Mesh, Vector2 } from 'three';
 
+import { CUSP_ALTITUDE_KM, CUSP_END_MLT_HOURS, CUSP_START_MLT_HOURS } from '@/domain/aurora/cusp';
+import { AURORA_ALTITUDE_KM } from '@/domain/aurora/oval';
 import { OVAL_MODEL_IDS, type OvalModelId } from '@/domain/aurora/ovalModel';
 import { createColorUniform, createMaterial } from '@/rendering/createMaterial';
 import { MagneticFrame } from '@/rendering/oval/MagneticFrame';
@@ -8,80 +10,115 @@ import { createOvalStrips } from '@/rendering/oval/ovalGeometry';
 import type { Layer, RenderContext } from '@/rendering/types';
 import { defaultPalette } from '@/theme/palettes';
 
-import { ARC_SHADERS, BAND_SHADERS, CURTAIN_SHADERS, CUSP_SHADERS } from './auroraShaders';
+import { ARC_SHADERS, BAND_SHADERS, CURTAIN_SHADERS, CUSP_FADE_HOURS } from './auroraShaders';
 import { type GlobeLayerInput, RENDER_ORDER } from './types';
 
 const BEYOND_FORECAST_OPACITY = 0.35;
+const CUSP_GAIN = 2.4;
+/** The cusp shares its band with one model, whose green would otherwise turn the red brown. */
+const GAIN_UNDER_CUSP = 0.15;
 
-interface AuroraPart {
+/** Light of one color: a model's oval, or the cusp. */
+interface Emission {
   layerId: OvalModelId | 'cusp';
   model: OvalModelId;
-  geometry: BufferGeometry;
-  shaders: { vertexShader: string; fragmentShader: string };
+  altitudeKm: number;
+  startMltHours: number;
+  endMltHours: number;
+  gainOutsideCusp: number;
+  gainInsideCusp: number;
 }
 
-/** In drawing order. */
-function listAuroraParts(): AuroraPart[] {
-  const band = createOvalStrips({ stripCount: 1, columnCount: 192, rowCount: 8 });
-  const arcs = createOvalStrips({ stripCount: 6, columnCount: 384, rowCount: 1 });
-  const cusp = createOvalStrips({ stripCount: 6, columnCount: 24, rowCount: 2 });
-  const ovalSurfaces = [
-    { geometry: band, shaders: BAND_SHADERS },
-    { geometry: arcs, shaders: ARC_SHADERS },
-    { geometry: arcs, shaders: CURTAIN_SHADERS },
-  ];
-  // The primary model comes last, on top of the others.
-  const models = [...OVAL_MODEL_IDS].reverse();
-  return [
-    ...ovalSurfaces.flatMap((surface) =>
-      models.map((model) => ({ ...surface, layerId: model, model })),
-    ),
-    { layerId: 'cusp', model: 'kpBoundary', geometry: cusp, shaders: CUSP_SHADERS },
-  ];
-}
+const OVALS = OVAL_MODEL_IDS.map((model): Emission => ({
+  layerId: model,
+  model,
+  altitudeKm: AURORA_ALTITUDE_KM,
+  startMltHours: 0,
+  endMltHours: 24,
+  gainOutsideCusp: 1,
+  gainInsideCusp: 1,
+}));
+
+const CUSP: Emission = {
+  layerId: 'cusp',
+  model: 'kpBoundary',
+  altitudeKm: CUSP_ALTITUDE_KM,
+  startMltHours: CUSP_START_MLT_HOURS - CUSP_FADE_HOURS,
+  endMltHours: CUSP_END_MLT_HOURS + CUSP_FADE_HOURS,
+  gainOutsideCusp: 0,
+  gainInsideCusp: CUSP_GAIN,
+};
+
+const SURFACES = [
+  { shaders: BAND_SHADERS, stripCount: 1, columnsPerHour: 8, rowCount: 8 },
+  { shaders: ARC_SHADERS, stripCount: 6, columnsPerHour: 16, rowCount: 1 },
+  { shaders: CURTAIN_SHADERS, stripCount: 6, columnsPerHour: 16, rowCount: 1 },
+];
 
 /** The enabled oval models and the cusp, in both hemispheres. */
 export function createAuroraLayer(context: RenderContext): Layer<GlobeLayerInput> {
   const magneticFrame = new MagneticFrame();
-  const uAuroraOpacity = { value: 1 };
-  const profiles: Record<OvalModelId, OvalProfile> = {
-    kpBoundary: new OvalProfile(),
-    satellite: new OvalProfile(),
-    zhangPaxton: new OvalProfile(),
+  // Reversed into drawing order, so that the cusp and the primary model are on top.
+  const emissionLayers = [CUSP, ...OVALS]
+    .reverse()
+    .map((emission) => createEmissionLayer(context, magneticFrame, emission));
+  const group = new Group().add(...emissionLayers.map((layer) => layer.object));
+
+  return {
+    object: group,
+    update(input) {
+      emissionLayers.forEach((layer) => layer.update(input));
+      group.visible = group.children.some((child) => child.visible);
+      if (group.visible) magneticFrame.update(input.timeMs, input.epochYear);
+    },
+  };
+}
+
+function createEmissionLayer(
+  context: RenderContext,
+  magneticFrame: MagneticFrame,
+  emission: Emission,
+): Layer<GlobeLayerInput> {
+  const { layerId, model, startMltHours, endMltHours, gainInsideCusp } = emission;
+  const profile = new OvalProfile();
+  const uniforms = {
+    ...magneticFrame.uniforms,
+    ...profile.uniforms,
+    uAuroraColor: createColorUniform(defaultPalette[layerId]),
+    uAuroraOpacity: { value: 1 },
+    uBaseAltitudeKm: { value: emission.altitudeKm },
+    uMltRangeHours: { value: new Vector2(startMltHours, endMltHours) },
+    uGainOutsideCusp: { value: emission.gainOutsideCusp },
+    uGainInsideCusp: { value: gainInsideCusp },
   };
 
-  const parts = listAuroraParts().map(({ layerId, model, geometry, shaders }) => {
+  const meshes = SURFACES.map(({ shaders, stripCount, columnsPerHour, rowCount }) => {
+    const columnCount = Math.ceil(columnsPerHour * (endMltHours - startMltHours));
     const material = createMaterial(context, {
       ...shaders,
+      uniforms,
       transparent: true,
       premultipliedAlpha: true,
       depthWrite: false,
       side: DoubleSide,
-      uniforms: {
-        ...magneticFrame.uniforms,
-        ...profiles[model].uniforms,
-        uAuroraColor: createColorUniform(defaultPalette[layerId]),
-        uAuroraOpacity,
-      },
     });
-    const mesh = new Mesh(geometry, material);
+    const mesh = new Mesh(createOvalStrips({ stripCount, columnCount, rowCount }), material);
     mesh.frustumCulled = false;
     mesh.renderOrder = RENDER_ORDER.aurora;
-    return { layerId, model, mesh };
+    return mesh;
   });
+  const group = new Group().add(...meshes);
 
-  const group = new Group().add(...parts.map(({ mesh }) => mesh));
   return {
     object: group,
-    update({ timeMs, epochYear, layers, kp: { coverage, ovalKp } }) {
-      group.visible = ovalKp !== null && parts.some(({ layerId }) => layers[layerId]);
-      if (ovalKp === null) return;
-      magneticFrame.update(timeMs, epochYear);
-      uAuroraOpacity.value = coverage === 'beyond' ? BEYOND_FORECAST_OPACITY : 1;
-      for (const { layerId, model, mesh } of parts) {
-        mesh.visible = layers[layerId];
-        if (mesh.visible) profiles[model].update(model, ovalKp);
-      }
+    update({ layers, kp: { coverage, ovalKp } }) {
+      const isVisible = layers[layerId] && ovalKp !== null;
+      group.visible = isVisible;
+      if (!isVisible) return;
+      const isUnderCusp = layers.cusp && layerId === CUSP.model;
+      profile.update(model, ovalKp);
+      uniforms.uAuroraOpacity.value = coverage === 'beyond' ? BEYOND_FORECAST_OPACITY : 1;
+      uniforms.uGainInsideCusp.value = isUnderCusp ? GAIN_UNDER_CUSP : gainInsideCusp;
     },
   };
 }

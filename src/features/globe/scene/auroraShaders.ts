@@ -1,14 +1,28 @@
-import { CUSP_ALTITUDE_KM, CUSP_END_MLT_HOURS, CUSP_START_MLT_HOURS } from '@/domain/aurora/cusp';
-import { AURORA_ALTITUDE_KM } from '@/domain/aurora/oval';
+import { CUSP_END_MLT_HOURS, CUSP_START_MLT_HOURS } from '@/domain/aurora/cusp';
 import { EARTH_RADIUS_KM } from '@/domain/geo/position';
 import { OVAL_GLSL, OVAL_NOISE_GLSL } from '@/rendering/oval/ovalGlsl';
+
+/** Each end of the cusp fades over this many hours on either side of its nominal MLT. */
+export const CUSP_FADE_HOURS = 1.2;
 
 const VERTEX_PRELUDE = /* glsl */ `
   ${OVAL_GLSL}
   ${OVAL_NOISE_GLSL}
-  const float BASE_ALTITUDE_KM = float(${AURORA_ALTITUDE_KM});
+  uniform float uBaseAltitudeKm;
+  uniform vec2 uMltRangeHours;
+  uniform float uGainOutsideCusp;
+  uniform float uGainInsideCusp;
   attribute float aHemisphere;
   attribute float aStripFraction;
+
+  float getMltHours() {
+    return mix(uMltRangeHours.x, uMltRangeHours.y, position.x);
+  }
+
+  float getGain(float mltHours) {
+    float insideHours = min(mltHours - float(${CUSP_START_MLT_HOURS}), float(${CUSP_END_MLT_HOURS}) - mltHours);
+    return mix(uGainOutsideCusp, uGainInsideCusp, smoothstep(-1.0, 1.0, insideHours / float(${CUSP_FADE_HOURS})));
+  }
 
   vec3 getAuroraPosition(float absoluteLat, float mltHours, float altitudeKm) {
     return getOvalDirection(aHemisphere * absoluteLat, mltHours) * (1.0 + altitudeKm / ${EARTH_RADIUS_KM});
@@ -30,7 +44,9 @@ const FRAGMENT_PRELUDE = /* glsl */ `
 
   // Premultiplied alpha. The light also hides part of the ground, or it would vanish over ice.
   void emitLight(vec3 color, float intensity, float occlusion) {
-    gl_FragColor = vec4(applyNightVision(color), occlusion) * min(intensity, 1.0) * uAuroraOpacity;
+    // Night vision has no hue to set the aurora apart, so there it is brighter.
+    vec3 light = applyNightVision(color * (1.0 + 0.8 * uNightVision));
+    gl_FragColor = vec4(light, occlusion) * min(intensity, 1.0) * uAuroraOpacity;
   }
 `;
 
@@ -38,18 +54,18 @@ const FRAGMENT_PRELUDE = /* glsl */ `
 export const BAND_SHADERS = {
   vertexShader: /* glsl */ `
     ${VERTEX_PRELUDE}
-    const float GLOW_WIDTH_DEG = 5.0;
+    const float GLOW_WIDTH_DEG = 8.0;
     varying float vBandOffset;
     varying float vBrightness;
 
     void main() {
-      float mltHours = 24.0 * position.x;
+      float mltHours = getMltHours();
       // The boundaries are at -1 and 1, and the glow ends at -2 and 2.
       vBandOffset = 4.0 * position.y - 2.0;
       vec2 oval = sampleOval(mltHours, 0.5 + 0.5 * vBandOffset);
       float lat = oval.x + GLOW_WIDTH_DEG * (vBandOffset - clamp(vBandOffset, -1.0, 1.0));
-      vBrightness = oval.y;
-      setPosition(getAuroraPosition(lat, mltHours, BASE_ALTITUDE_KM));
+      vBrightness = oval.y * getGain(mltHours);
+      setPosition(getAuroraPosition(lat, mltHours, uBaseAltitudeKm));
     }
   `,
   fragmentShader: /* glsl */ `
@@ -62,7 +78,7 @@ export const BAND_SHADERS = {
       float band = 1.0 - smoothstep(0.75, 1.08, offset);
       float glow = 1.0 - smoothstep(0.0, 2.0, offset);
       float flux = vBrightness * exp2(-4.0 * offset * offset);
-      emitLight(getEmissionColor(0.1), 0.09 * band + 0.3 * glow * vBrightness + 0.14 * flux, 1.0);
+      emitLight(getEmissionColor(0.1), 0.12 * band * sqrt(max(vBrightness, 0.0)) + 0.38 * glow * vBrightness + 0.14 * flux, 0.95);
     }
   `,
 };
@@ -85,7 +101,8 @@ const ARC_GLSL = /* glsl */ `
     float bandWeight = sin(radians(180.0 * aStripFraction));
     vec2 oval = sampleOval(mltHours, aStripFraction + fold * bandWeight);
     float activity = getOvalNoise(mltHours + drift * (8.0 * aStripFraction - 3.0), 11.0, seed + 1.0);
-    return Arc(oval.x, oval.y * mix(0.35, 1.0, bandWeight) * mix(0.3, 1.4, activity * activity), activity);
+    float weight = mix(0.35, 1.0, bandWeight) * mix(0.3, 1.45, activity * activity);
+    return Arc(oval.x, oval.y * getGain(mltHours) * weight, activity);
   }
 `;
 
@@ -94,15 +111,16 @@ export const ARC_SHADERS = {
   vertexShader: /* glsl */ `
     ${VERTEX_PRELUDE}
     ${ARC_GLSL}
-    const float HALF_WIDTH_DEG = 1.2;
     varying float vArcOffset;
     varying float vBrightness;
 
     void main() {
-      float mltHours = 24.0 * position.x;
+      float mltHours = getMltHours();
       Arc arc = sampleArc(mltHours);
+      float bandWidthDeg = sampleOval(mltHours, 1.0).x - sampleOval(mltHours, 0.0).x;
+      float halfWidthDeg = clamp(0.15 * bandWidthDeg, 1.1, 2.8);
       vArcOffset = 2.0 * position.y - 1.0;
-      vec3 worldPosition = getAuroraPosition(arc.lat + HALF_WIDTH_DEG * vArcOffset, mltHours, BASE_ALTITUDE_KM);
+      vec3 worldPosition = getAuroraPosition(arc.lat + halfWidthDeg * vArcOffset, mltHours, uBaseAltitudeKm);
       float overheadCosine = abs(dot(worldPosition, normalize(cameraPosition - worldPosition)));
       float shimmer = getOvalNoise(mltHours + 0.05 * uAnimationSeconds, 110.0, floor(64.0 * aStripFraction));
       vBrightness = arc.brightness * overheadCosine * overheadCosine * mix(0.75, 1.15, shimmer);
@@ -124,23 +142,23 @@ export const ARC_SHADERS = {
   `,
 };
 
-/** Rayed curtains that stand on the arcs. */
+/** Rayed curtains that stand on the arcs, at about twice their true height. */
 export const CURTAIN_SHADERS = {
   vertexShader: /* glsl */ `
     ${VERTEX_PRELUDE}
     ${ARC_GLSL}
-    const float MAX_HEIGHT_KM = 620.0;
+    const float MAX_HEIGHT_KM = 850.0;
     varying vec2 vCurtainPosition;
     varying float vBrightness;
 
     void main() {
-      float mltHours = 24.0 * position.x;
+      float mltHours = getMltHours();
       Arc arc = sampleArc(mltHours);
       float heightKm = position.y * MAX_HEIGHT_KM * mix(0.5, 1.0, arc.activity);
-      vec3 worldPosition = getAuroraPosition(arc.lat, mltHours, BASE_ALTITUDE_KM + heightKm);
+      vec3 worldPosition = getAuroraPosition(arc.lat, mltHours, uBaseAltitudeKm + heightKm);
 
       vec3 toCamera = cameraPosition - worldPosition;
-      vec3 curtainNormal = normalize(getAuroraPosition(arc.lat - 1.0, mltHours, BASE_ALTITUDE_KM + heightKm) - worldPosition);
+      vec3 curtainNormal = normalize(getAuroraPosition(arc.lat - 1.0, mltHours, uBaseAltitudeKm + heightKm) - worldPosition);
       // Edge-on, a curtain would be an aliased line; near the camera, the near plane would cut it.
       float edgeFade = smoothstep(0.02, 0.22, abs(dot(curtainNormal, normalize(toCamera))));
       float nearFade = smoothstep(0.55, 0.8, length(toCamera) / (length(cameraPosition) - 1.0));
@@ -163,42 +181,10 @@ export const CURTAIN_SHADERS = {
 
     void main() {
       float height = clamp(vCurtainPosition.y, 0.0, 1.0);
-      float rays = 0.6 * getRays(0.05 * uAnimationSeconds, 230.0) + 0.4 * getRays(-0.02 * uAnimationSeconds, 900.0);
+      float rays = 0.6 * getRays(0.05 * uAnimationSeconds, 170.0) + 0.4 * getRays(-0.02 * uAnimationSeconds, 640.0);
       float lowerBorder = smoothstep(0.0, max(0.05, 1.5 * fwidth(height)), height);
-      float falloff = pow(1.0 - height, mix(5.0, 1.0, rays));
-      emitLight(getEmissionColor(falloff), 1.5 * vBrightness * lowerBorder * falloff * mix(0.6, 1.2, rays), 0.45);
-    }
-  `,
-};
-
-/** Stacked patches around magnetic noon, which read as a volume from any side. */
-export const CUSP_SHADERS = {
-  vertexShader: /* glsl */ `
-    ${VERTEX_PRELUDE}
-    const float THICKNESS_KM = 200.0;
-    const float GLOW_WIDTH_DEG = 2.0;
-    const float GLOW_WIDTH_HOURS = 0.6;
-    varying vec2 vPatchOffset;
-
-    void main() {
-      vPatchOffset = 2.0 * position.xy - 1.0;
-      float mltHours = mix(float(${CUSP_START_MLT_HOURS}), float(${CUSP_END_MLT_HOURS}), position.x)
-        + GLOW_WIDTH_HOURS * vPatchOffset.x;
-      float lat = sampleOval(mltHours, position.y).x + GLOW_WIDTH_DEG * vPatchOffset.y;
-      float altitudeKm = float(${CUSP_ALTITUDE_KM}) + THICKNESS_KM * (aStripFraction - 0.5);
-      setPosition(getAuroraPosition(lat, mltHours, altitudeKm));
-    }
-  `,
-  fragmentShader: /* glsl */ `
-    ${FRAGMENT_PRELUDE}
-    ${OVAL_NOISE_GLSL}
-    varying vec2 vPatchOffset;
-
-    void main() {
-      vec2 falloff = 1.0 - smoothstep(vec2(0.2, 0.0), vec2(1.0), abs(vPatchOffset));
-      float rays = getOvalNoise(2.0 * vPatchOffset.x + 0.04 * uAnimationSeconds, 120.0, 3.0);
-      float intensity = falloff.x * falloff.y * mix(falloff.y, 1.0, 0.6 * rays) * mix(0.8, 1.0, rays);
-      emitLight(getEmissionColor(0.5 * intensity * intensity), 0.3 * intensity, 0.95);
+      float falloff = pow(1.0 - height, mix(6.0, 0.9, rays));
+      emitLight(getEmissionColor(falloff), 1.35 * vBrightness * lowerBorder * falloff * mix(0.6, 1.2, rays), 0.45);
     }
   `,
 };

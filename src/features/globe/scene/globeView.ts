@@ -22,7 +22,7 @@ import type { OrbitCamera } from '../OrbitCamera';
 
 export const GLOBE_LABEL_CAPACITIES: LabelCapacities = { pin: 12 };
 
-const LIMITING_MAGNITUDE = 6;
+const LIMITING_MAGNITUDE = 6.6;
 // In points.
 const PIN_RADIUS = 5;
 const PIN_LABEL_DISTANCE = 11;
