@@ -7,9 +7,10 @@ import type { SkySnapshot } from '@/domain/compass/skySnapshot';
 import { formatCompassHeadline } from '@/domain/compass/snapshotText';
 import type { Observer } from '@/domain/stations/station';
 import { CHANCE_LABELS } from '@/domain/tonight/instantText';
+import { useRetryAction } from '@/features/forecast/useRetryAction';
 import { useTimeFormatter } from '@/features/observer/useTimeFormatter';
-import { refreshForecast, selectFetchedAt, selectIsRefreshing } from '@/state/forecast';
-import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectFetchedAt, selectIsRefreshing } from '@/state/forecast';
+import { useAppSelector } from '@/state/hooks';
 import { selectUnits } from '@/state/settings';
 import { spacing } from '@/theme/tokens';
 
@@ -26,7 +27,7 @@ interface AdviceCardProps {
 
 /** The chance and where to look at the dial's time, over the control that changes that time. */
 export function AdviceCard({ observer, snapshot, isNow, onTimeChange }: AdviceCardProps) {
-  const dispatch = useAppDispatch();
+  const retryAction = useRetryAction();
   const units = useAppSelector(selectUnits);
   const hasForecast = useAppSelector(selectFetchedAt) !== null;
   const isRefreshing = useAppSelector(selectIsRefreshing);
@@ -52,15 +53,7 @@ export function AdviceCard({ observer, snapshot, isNow, onTimeChange }: AdviceCa
         <AppText color="textSecondary" style={styles.detail}>
           {detail}
         </AppText>
-        {!hasForecast && (
-          <Button
-            variant="text"
-            label="Retry"
-            isBusy={isRefreshing}
-            onPress={() => void dispatch(refreshForecast())}
-            style={styles.retry}
-          />
-        )}
+        {!hasForecast && <Button variant="text" {...retryAction} style={styles.retry} />}
       </View>
       <NightScrubber
         observer={observer}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { SkyAurora } from '@/domain/compass/skySnapshot';
-import { formatNumber } from '@/domain/formatNumber';
+import { formatKp } from '@/domain/forecast/kpText';
 import { useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { radii, spacing } from '@/theme/tokens';
@@ -28,7 +28,7 @@ export function DialLegend({ aurora }: { aurora: SkyAurora }) {
         ))}
       </View>
       <AppText variant="caption" allowFontScaling={false}>
-        Kp {formatNumber(aurora.kp, 1)}
+        Kp {formatKp(aurora.kp)}
       </AppText>
     </View>
   );

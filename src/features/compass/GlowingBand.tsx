@@ -9,6 +9,9 @@ import { createCirclePathData, createSkyPathData } from './plotGeometry';
 /** Relative stroke widths. Stacked, they imitate a blur, whose strength differs by platform. */
 const FADE_WIDTHS = [1, 0.86, 0.73, 0.61, 0.5, 0.4, 0.31, 0.23, 0.15, 0.08];
 
+/** The widest of those strokes, relative to the horizon's radius. */
+const FADE_RATIOS = { oval: 0.22, glow: 0.3, cusp: 0.5 };
+
 /** Rays converge on the zenith in perspective. Overlaid, these counts show no regular pattern. */
 const RAY_COUNTS = [23, 37, 61];
 
@@ -17,8 +20,8 @@ interface GlowingBandProps {
   horizonRadius: number;
   color: string;
   opacity: number;
-  /** `oval` has rays and a bright equatorward edge; `patch` has two ends, which fade out as well. */
-  variant: 'oval' | 'glow' | 'patch';
+  /** `oval` is brightest at its equatorward edge and `cusp` in its middle; `glow` is uniform. */
+  variant: keyof typeof FADE_RATIOS;
 }
 
 export function GlowingBand({ band, horizonRadius, color, opacity, variant }: GlowingBandProps) {
@@ -26,7 +29,7 @@ export function GlowingBand({ band, horizonRadius, color, opacity, variant }: Gl
   const area = `${createSkyPathData([band.polygon], horizonRadius)}Z`;
   const equatorwardEdge = createSkyPathData(band.equatorwardEdges, horizonRadius);
   const outline =
-    variant === 'patch'
+    variant === 'cusp'
       ? area
       : equatorwardEdge + createSkyPathData(band.polewardEdges, horizonRadius);
   return (
@@ -48,22 +51,34 @@ export function GlowingBand({ band, horizonRadius, color, opacity, variant }: Gl
           <Stop offset={0.1} stopColor={color} stopOpacity={0} />
           <Stop offset={1} stopColor={color} stopOpacity={0.11} />
         </RadialGradient>
+        <RadialGradient id={`${id}-core`}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.6} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </RadialGradient>
       </Defs>
       <Path d={area} fill={color} fillOpacity={opacity} />
       <G clipPath={`url(#${id}-outside)`} clipRule="evenodd" stroke={color}>
-        <FadingStroke pathData={outline} width={0.22 * horizonRadius} opacity={opacity} />
+        <FadingStroke
+          pathData={outline}
+          width={FADE_RATIOS[variant] * horizonRadius}
+          opacity={opacity}
+        />
       </G>
+      {variant !== 'glow' && (
+        <G clipPath={`url(#${id}-inside)`}>
+          {RAY_COUNTS.map((rayCount) => (
+            <Path
+              key={rayCount}
+              d={createSkyPathData(createRays(rayCount), horizonRadius)}
+              fill={`url(#${id}-rays)`}
+            />
+          ))}
+        </G>
+      )}
+      {variant === 'cusp' && <Path d={area} fill={`url(#${id}-core)`} />}
       {variant === 'oval' && (
         <G stroke={color}>
           <G clipPath={`url(#${id}-inside)`}>
-            {RAY_COUNTS.map((rayCount) => (
-              <Path
-                key={rayCount}
-                d={createSkyPathData(createRays(rayCount), horizonRadius)}
-                fill={`url(#${id}-rays)`}
-                stroke="none"
-              />
-            ))}
             <FadingStroke pathData={equatorwardEdge} width={0.3 * horizonRadius} opacity={0.5} />
           </G>
           <Path d={equatorwardEdge} strokeWidth={1.5} />

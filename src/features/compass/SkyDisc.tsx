@@ -83,7 +83,7 @@ function AuroraShapes({ aurora, horizonRadius }: { aurora: SkyAurora; horizonRad
   const layers = [
     { variant: 'glow', band: glow, color: colors.zhangPaxton, opacity: 0.15 },
     { variant: 'oval', band, color: colors[model], opacity: 0.32 },
-    { variant: 'patch', band: cusp, color: colors.cusp, opacity: 0.62 },
+    { variant: 'cusp', band: cusp, color: colors.cusp, opacity: 0.3 },
   ] as const;
   const pointerLength = POINTER_LENGTH_RATIO * horizonRadius;
   return (
