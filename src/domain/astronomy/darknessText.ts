@@ -3,33 +3,35 @@ import { MINUTE_MS, type TimeRange } from '../time/duration';
 import type { TimeFormatter } from '../time/timeFormatter';
 
 export interface DarknessText {
-  /** "00:00–06:40 and 21:15–00:00", "All day" or "None". */
-  headline: string;
+  /** For example "Until 06:40" and "and from 21:15". A line may break between two parts. */
+  headlineParts: string[];
   /** The total, or the reason that there are no such hours. */
   detail: string;
 }
 
 export function formatDarkMoonlessHours(
   { darkMoonlessIntervals, twilightIntervals }: SunMoonDay,
-  { formatTimeRange }: TimeFormatter,
+  { formatTime, formatTimeRange }: TimeFormatter,
 ): DarknessText {
   if (darkMoonlessIntervals.length === 0) {
     const hasDarkness = twilightIntervals.some(
       ({ phase }) => phase === 'astronomical' || phase === 'night',
     );
     return {
-      headline: 'None',
+      headlineParts: ['None'],
       detail: hasDarkness ? 'The Moon is up whenever it is dark.' : 'It does not get fully dark.',
     };
   }
-  const minuteCount = countMinutes(darkMoonlessIntervals);
-  const rangeTexts = darkMoonlessIntervals.map(({ startMs, endMs }) =>
-    formatTimeRange(startMs, endMs),
-  );
+  const formatInterval = ({ startMs, endMs }: TimeRange, index: number) => {
+    const startsWithDay = startMs === twilightIntervals[0].startMs;
+    const endsWithDay = endMs === twilightIntervals.at(-1)?.endMs;
+    if (startsWithDay) return endsWithDay ? 'All day' : `Until ${formatTime(endMs)}`;
+    if (endsWithDay) return `${index === 0 ? 'From' : 'and from'} ${formatTime(startMs)}`;
+    return `${index === 0 ? '' : 'and '}${formatTimeRange(startMs, endMs)}`;
+  };
   return {
-    headline:
-      minuteCount === countMinutes(twilightIntervals) ? 'All day' : rangeTexts.join(' and '),
-    detail: `${formatMinutes(minuteCount)} of the best sky for faint aurora.`,
+    headlineParts: darkMoonlessIntervals.map(formatInterval),
+    detail: `${formatMinutes(countMinutes(darkMoonlessIntervals))} of the best sky for faint aurora.`,
   };
 }
 

@@ -37,7 +37,7 @@ export function CameraList({ observer }: { observer: Observer | null }) {
           <AppText color="textSecondary">
             {observer
               ? 'Check the real sky before you go out.'
-              : 'Choose a place to see the nearest cameras first.'}
+              : 'Choose a place to sort by distance.'}
           </AppText>
           <OfflineBanner />
         </View>

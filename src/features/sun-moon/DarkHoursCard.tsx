@@ -10,14 +10,20 @@ import { radii, spacing } from '@/theme/tokens';
 
 export function DarkHoursCard({ day, timeZone }: { day: SunMoonDay; timeZone: string }) {
   const styles = useStyles();
-  const { headline, detail } = formatDarkMoonlessHours(day, useTimeFormatter(timeZone));
+  const { headlineParts, detail } = formatDarkMoonlessHours(day, useTimeFormatter(timeZone));
   return (
     <Card accessible style={styles.card}>
       <View style={styles.header}>
         <AppText variant="overline">Dark and moonless</AppText>
         {day.darkMoonlessIntervals.length > 0 && <View style={styles.chartKey} />}
       </View>
-      <AppText variant="headline">{headline}</AppText>
+      <View style={styles.headline}>
+        {headlineParts.map((part) => (
+          <AppText key={part} variant="headline">
+            {part}
+          </AppText>
+        ))}
+      </View>
       <AppText variant="caption">{detail}</AppText>
     </Card>
   );
@@ -26,5 +32,6 @@ export function DarkHoursCard({ day, timeZone }: { day: SunMoonDay; timeZone: st
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 2, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   chartKey: { width: 24, height: 4, borderRadius: radii.full, backgroundColor: colors.aurora },
 }));
