@@ -33,6 +33,12 @@ export function getBodyLink(body: CelestialBody): WebLink {
   return { siteName: 'NASA Science', url: `https://science.nasa.gov/${body}/` };
 }
 
+/** The catalogue that records every flight. It has no page for a single one. */
+export const ROCKET_CATALOG_LINK: WebLink = {
+  siteName: 'GCAT',
+  url: 'https://planet4589.org/space/gcat/',
+};
+
 export function getPositionLink(position: GeoPosition): WebLink {
   const lat = formatDegrees(position.lat);
   const lon = formatDegrees(position.lon);

@@ -4,9 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CamerasScreen } from '@/screens/CamerasScreen';
 import { CompassScreen } from '@/screens/CompassScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
+import { ObjectDetailScreen } from '@/screens/ObjectDetailScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
-import { StationEditorScreen } from '@/screens/StationEditorScreen';
 import { SkyViewScreen } from '@/screens/SkyViewScreen';
+import { StationEditorScreen } from '@/screens/StationEditorScreen';
 import { SunMoonScreen } from '@/screens/SunMoonScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -31,6 +32,7 @@ export function RootNavigator() {
     <NavigationContainer theme={{ ...DarkTheme, colors: navigationColors }}>
       <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ObjectDetail" component={ObjectDetailScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="Compass" component={CompassScreen} options={EDGE_SWIPE_OPTIONS} />

@@ -15,7 +15,7 @@ export function GlobeScreen() {
   const [sheetObserver, setSheetObserver] = useState<Observer | null>(null);
   const scene = useGlobeScene();
   const timeline = useTimeline();
-  const input = useGlobeInput(timeline, sheetObserver);
+  const input = useGlobeInput(timeline, sheetObserver, scene.camera);
 
   return (
     <ScreenBackground>

@@ -5,6 +5,7 @@ import type { SatelliteTle } from '@/domain/satellites/tle';
 import { DAY_MS } from '@/domain/time/duration';
 
 import { selectCoarseNowMs } from './clock';
+import { showNotice } from './notice';
 import type { AppThunk } from './store';
 
 interface SatellitesState {
@@ -45,13 +46,24 @@ export const selectSatellites = createSelector(
 );
 
 /** A failure keeps the cached element sets. */
-export function refreshTles(): AppThunk<Promise<void>> {
+function refreshTles(onFailure?: () => void): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tleClient }) => {
     if (selectIsRefreshingTles(getState())) return;
     const { actions } = satellitesSlice;
     dispatch(actions.startRefresh());
-    dispatch(await tleClient.fetchTles().then(actions.storeTles, () => actions.recordFailure()));
+    try {
+      dispatch(actions.storeTles(await tleClient.fetchTles()));
+    } catch {
+      dispatch(actions.recordFailure());
+      onFailure?.();
+    }
   };
+}
+
+/** For a user's request, so a failure is reported. */
+export function retryTles(): AppThunk<Promise<void>> {
+  const notice = showNotice('Could not load the satellites. Check your connection and try again.');
+  return (dispatch) => dispatch(refreshTles(() => dispatch(notice)));
 }
 
 /** A `fetchedAt` in the future means that the clock was set back, so the age is unknown. */

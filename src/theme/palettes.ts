@@ -21,6 +21,7 @@ export const defaultPalette = {
 
   sun: '#FFC857',
   moon: '#E4E8F2',
+  rocket: '#FF9A5C',
 
   /** The sky on a chart or dial, for each phase of twilight. */
   phaseDay: '#2F619C',
@@ -68,6 +69,7 @@ export const nightVisionPalette: Palette = {
 
   sun: '#F03428',
   moon: '#C2281E',
+  rocket: '#F03428',
 
   phaseDay: '#470A07',
   phaseCivil: '#370705',

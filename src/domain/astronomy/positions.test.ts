@@ -7,7 +7,7 @@ import { NOW_MS, TROMSO } from '@test/fixtures';
 import { CELESTIAL_BODIES, getBodyName } from './celestialBody';
 import { convertToJ2000Vector, getJ2000ToEarthFixedMatrix, rotateVector } from './frames';
 import { getBodyEphemeris, getHorizontalPosition } from './positions';
-import { computeOrbitPolylineAu, getHeliocentricVectorAu } from './solarSystem';
+import { getHeliocentricState } from './solarSystem';
 import { getNearestSolarMidnight, getSubsolarPosition, getSunElevation } from './sun';
 import { getTwilightPhase } from './twilight';
 import { convertToGeoPosition, getVectorLength } from '../geo/vector';
@@ -97,12 +97,14 @@ test('the ephemeris of Mars matches its close approach of 2003', () => {
 });
 
 test('Earth is 0.9833 AU from the Sun at perihelion', () => {
-  const vector = getHeliocentricVectorAu('earth', Date.parse('2024-01-03T00:39Z'));
+  const vector = getHeliocentricState('earth', Date.parse('2024-01-03T00:39Z')).position;
   expect(getVectorLength(vector)).toBeCloseTo(0.9833, 3);
 });
 
-test('the orbit of Mercury spans its perihelion and aphelion', () => {
-  const distances = computeOrbitPolylineAu('mercury', NOW_MS, 128).map(getVectorLength);
-  expect(Math.min(...distances)).toBeCloseTo(0.3075, 3);
-  expect(Math.max(...distances)).toBeCloseTo(0.4667, 3);
+test('the state of Mercury gives its semi-major axis by the vis-viva equation', () => {
+  const { position, velocity } = getHeliocentricState('mercury', NOW_MS);
+  expect(1 / (2 / getVectorLength(position) - getVectorLength(velocity) ** 2)).toBeCloseTo(
+    0.3871,
+    3,
+  );
 });

@@ -1,26 +1,17 @@
-import { HelioVector, PlanetOrbitalPeriod } from 'astronomy-engine';
+import { Body, HelioState, MassProduct } from 'astronomy-engine';
 
 import { ENGINE_BODIES, type Planet } from './celestialBody';
-import type { Vector } from '../geo/vector';
-import { DAY_MS } from '../time/duration';
+import { scaleVector, type Vector } from '../geo/vector';
 
-/** From the Sun to `planet` in the J2000 equatorial frame, in astronomical units. */
-export function getHeliocentricVectorAu(planet: Planet | 'earth', timeMs: number): Vector {
-  const { x, y, z } = HelioVector(ENGINE_BODIES[planet], new Date(timeMs));
-  return [x, y, z];
+export interface OrbitalState {
+  position: Vector;
+  /** In units of the speed of a circular orbit of radius 1. */
+  velocity: Vector;
 }
 
-/**
- * `pointCount` heliocentric positions over the revolution centred on `timeMs`, at equal time
- * steps. Join the last to the first to close the orbit.
- */
-export function computeOrbitPolylineAu(
-  planet: Planet | 'earth',
-  timeMs: number,
-  pointCount: number,
-): Vector[] {
-  const periodMs = PlanetOrbitalPeriod(ENGINE_BODIES[planet]) * DAY_MS;
-  return Array.from({ length: pointCount }, (_, index) =>
-    getHeliocentricVectorAu(planet, timeMs + (index / pointCount - 0.5) * periodMs),
-  );
+/** Relative to the Sun in the J2000 equatorial frame, in astronomical units. */
+export function getHeliocentricState(planet: Planet | 'earth', timeMs: number): OrbitalState {
+  const { x, y, z, vx, vy, vz } = HelioState(ENGINE_BODIES[planet], new Date(timeMs));
+  const circularSpeedAuPerDay = Math.sqrt(MassProduct(Body.Sun));
+  return { position: [x, y, z], velocity: scaleVector([vx, vy, vz], 1 / circularSpeedAuPerDay) };
 }

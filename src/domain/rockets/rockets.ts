@@ -24,6 +24,12 @@ export interface RocketTrajectory {
 
 export const ROCKET_TRAJECTORIES: readonly RocketTrajectory[] = rocketData;
 
+export function getRocketTrajectory(id: string): RocketTrajectory {
+  const trajectory = ROCKET_TRAJECTORIES.find((candidate) => candidate.id === id);
+  if (!trajectory) throw new Error(`Unknown rocket id "${id}"`);
+  return trajectory;
+}
+
 /** The arc in the Earth-fixed frame, in Earth radii. */
 export function getTrajectoryVectors({ points }: RocketTrajectory): Vector[] {
   return points.map((point) =>

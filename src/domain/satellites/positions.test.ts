@@ -1,14 +1,9 @@
 import { BLUFFTON, DECAYING_TLE, GEOSYNCHRONOUS_TLE, ISS_TLE } from '@test/elementSets';
 import { HOBART } from '@test/fixtures';
 
-import {
-  computeSatelliteOrbit,
-  getSatelliteState,
-  listSatellitesAboveHorizon,
-  writeSatellitePositions,
-} from './positions';
+import { getSatelliteState, listSatellitesAboveHorizon, writeSatelliteStates } from './positions';
 import { createSatellites } from './satellite';
-import { convertToGeoPosition, getVectorLength, subtractVectors } from '../geo/vector';
+import { convertToGeoPosition, getVectorLength } from '../geo/vector';
 import { DAY_MS } from '../time/duration';
 
 const [iss, decaying, geosynchronous] = [ISS_TLE, DECAYING_TLE, GEOSYNCHRONOUS_TLE].flatMap((tle) =>
@@ -50,14 +45,19 @@ test.each([
 
 test('writes Earth-fixed positions in Earth radii', () => {
   const positions = new Float32Array(3);
-  writeSatellitePositions([iss], EXAMPLE_MS, positions);
+  writeSatelliteStates([iss], EXAMPLE_MS, positions, new Float32Array(positions.length));
   expect(convertToGeoPosition(positions).lon).toBeCloseTo(-86.3898, 2);
   expect(getVectorLength(positions)).toBeCloseTo(1.065, 2);
 });
 
 test('moves only a decayed satellite to the centre of the Earth', () => {
   const positions = new Float32Array(6).fill(1);
-  writeSatellitePositions([decaying, iss], AFTER_DECAY_MS, positions);
+  writeSatelliteStates(
+    [decaying, iss],
+    AFTER_DECAY_MS,
+    positions,
+    new Float32Array(positions.length),
+  );
   expect([...positions.subarray(0, 3)]).toEqual([0, 0, 0]);
   expect(getVectorLength(positions.subarray(3))).toBeCloseTo(1.06, 1);
 });
@@ -66,10 +66,13 @@ test('gives a decayed satellite no state', () => {
   expect(getSatelliteState(decaying, AFTER_DECAY_MS)).toBeNull();
 });
 
-test('an orbit crosses the antimeridian and closes without a long segment', () => {
-  const points = computeSatelliteOrbit(iss, EXAMPLE_MS, 90);
-  const lengths = points.map((point, index) =>
-    getVectorLength(subtractVectors(point, points.at(index - 1))),
+test('writes the inertial velocity, which for a circular orbit is 1 / sqrt(radius)', () => {
+  const velocities = new Float32Array(3);
+  writeSatelliteStates(
+    [geosynchronous],
+    GEOSYNCHRONOUS_TLE.epochUtc,
+    new Float32Array(3),
+    velocities,
   );
-  expect(Math.max(...lengths)).toBeCloseTo((2 * Math.PI * 1.065) / 90, 2);
+  expect(getVectorLength(velocities)).toBeCloseTo(1 / Math.sqrt(6.618), 3);
 });

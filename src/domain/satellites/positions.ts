@@ -1,21 +1,34 @@
-import { ecfToLookAngles, eciToEcf, eciToGeodetic, gstime } from 'satellite.js';
+import {
+  constants,
+  ecfToLookAngles,
+  eciToEcf,
+  eciToGeodetic,
+  type EciVec3,
+  gstime,
+} from 'satellite.js';
 
 import { propagateSatellite, type Satellite } from './satellite';
 import { getSubsolarPosition } from '../astronomy/sun';
 import { toDegrees, toRadians } from '../geo/angles';
 import { EARTH_RADIUS_KM, type GeoPosition, type HorizontalPosition } from '../geo/position';
 import {
+  convertToGeoPosition,
   convertToUnitVector,
   getCrossProduct,
   getDotProduct,
   getVectorLength,
-  scaleVector,
   type Vector,
 } from '../geo/vector';
+import { lerp } from '../math';
+import type { TimeRange } from '../time/duration';
 
-const EARTH_CENTER: Vector = [0, 0, 0];
+const TRACK_SEGMENT_COUNT = 180;
+const SURFACE_ORBIT_SPEED_KM_PER_S = Math.sqrt(constants.mu / EARTH_RADIUS_KM);
+const DECAYED_STATE = { position: { x: 0, y: 0, z: 0 }, velocity: { x: 0, y: 0, z: 0 } };
 
 export interface SatelliteState extends GeoPosition {
+  /** Earth-fixed. */
+  vectorKm: Vector;
   altitudeKm: number;
   speedKmPerS: number;
   isSunlit: boolean;
@@ -61,38 +74,38 @@ export function isPositionSunlit(vectorKm: Vector, timeMs: number): boolean {
 }
 
 /**
- * Writes the Earth-fixed position of `satellites[i]`, in Earth radii, to `positions` at 3 × i. One
- * that has decayed by `timeMs` gets (0, 0, 0), where the Earth hides it.
+ * Writes the state of `satellites[i]` at 3 × i, on Earth-fixed axes: its position in Earth radii,
+ * and its inertial velocity in units of the speed of a circular orbit of radius 1. One that has
+ * decayed by `timeMs` gets (0, 0, 0), where the Earth hides it.
  */
-export function writeSatellitePositions(
+export function writeSatelliteStates(
   satellites: readonly Satellite[],
   timeMs: number,
   positions: Float32Array,
+  velocities: Float32Array,
 ): void {
   const siderealAngleRad = getSiderealAngleRad(timeMs);
+  const convertVector = (inertialVector: EciVec3<number>, unit: number): Vector => {
+    const { x, y, z } = eciToEcf(inertialVector, siderealAngleRad);
+    return [x / unit, y / unit, z / unit];
+  };
   satellites.forEach((satellite, index) => {
-    const vectorKm = getSatelliteVectorKm(satellite, timeMs, siderealAngleRad) ?? EARTH_CENTER;
-    positions.set(scaleVector(vectorKm, 1 / EARTH_RADIUS_KM), 3 * index);
+    const { position, velocity } = propagateSatellite(satellite, timeMs) ?? DECAYED_STATE;
+    positions.set(convertVector(position, EARTH_RADIUS_KM), 3 * index);
+    velocities.set(convertVector(velocity, SURFACE_ORBIT_SPEED_KM_PER_S), 3 * index);
   });
 }
 
-/**
- * The revolution centred on `timeMs`, in Earth radii. Every point uses the Earth-fixed frame of
- * `timeMs`, so the result is the orbit's ellipse and not a ground track. It has `segmentCount` + 1
- * points, or fewer when the satellite decays.
- */
-export function computeSatelliteOrbit(
+/** The positions below the satellite at equal time steps. They end early if it decays. */
+export function computeSatelliteTrack(
   satellite: Satellite,
-  timeMs: number,
-  segmentCount: number,
-): Vector[] {
-  const siderealAngleRad = getSiderealAngleRad(timeMs);
-  return Array.from({ length: segmentCount + 1 }, (_, index) => {
-    const offsetMs = (index / segmentCount - 0.5) * satellite.periodMs;
-    return getSatelliteVectorKm(satellite, timeMs + offsetMs, siderealAngleRad);
-  })
+  { startMs, endMs }: TimeRange,
+): GeoPosition[] {
+  return Array.from({ length: TRACK_SEGMENT_COUNT + 1 }, (_, index) =>
+    getSatelliteVectorKm(satellite, lerp(startMs, endMs, index / TRACK_SEGMENT_COUNT)),
+  )
     .filter((vectorKm) => vectorKm !== null)
-    .map((vectorKm) => scaleVector(vectorKm, 1 / EARTH_RADIUS_KM));
+    .map(convertToGeoPosition);
 }
 
 /** The geodetic position, speed and illumination, or null for a decayed satellite. */
@@ -107,6 +120,7 @@ export function getSatelliteState(satellite: Satellite, timeMs: number): Satelli
   return {
     lat: toDegrees(latitude),
     lon: toDegrees(longitude),
+    vectorKm,
     altitudeKm: height,
     speedKmPerS: Math.hypot(state.velocity.x, state.velocity.y, state.velocity.z),
     isSunlit: isPositionSunlit(vectorKm, timeMs),

@@ -41,10 +41,14 @@ export function propagateSatellite({ record, epochMs, maxRadiusKm }: Satellite, 
   return Math.hypot(x, y, z) <= maxRadiusKm ? state : null;
 }
 
+export function isTleExpired({ epochUtc }: SatelliteTle, nowMs: number): boolean {
+  return nowMs - epochUtc > MAX_ELEMENT_AGE_MS;
+}
+
 /** The satellites to show at `nowMs`: in orbit, with valid elements at most 14 days old. */
 export function createSatellites(tles: readonly SatelliteTle[], nowMs: number): Satellite[] {
   return tles
-    .filter((tle) => nowMs - tle.epochUtc <= MAX_ELEMENT_AGE_MS)
+    .filter((tle) => !isTleExpired(tle, nowMs))
     .map(createSatellite)
     .filter((satellite) => propagateSatellite(satellite, nowMs) !== null);
 }

@@ -5,11 +5,14 @@ import { IconButton } from '@/components/IconButton';
 import { EpochChip } from '@/features/forecast/EpochChip';
 import { ForecastBadges } from '@/features/forecast/ForecastBadges';
 import { LayersSheet } from '@/features/layers/LayersSheet';
+import { SpaceNotes } from '@/features/space/SpaceNotes';
+import { SPACE_VIEW_DISTANCE } from '@/features/space/scene/types';
 import type { ScreenRect } from '@/rendering/labels/screenSpace';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { Legend } from './Legend';
 import type { OrbitCamera } from './OrbitCamera';
+import { useIsCameraBeyond } from './useIsCameraBeyond';
 import { useRecentering } from './useRecentering';
 
 const MIN_HEIGHT = 2 * (MIN_TOUCH_SIZE + spacing.sm);
@@ -17,6 +20,7 @@ const MIN_HEIGHT = 2 * (MIN_TOUCH_SIZE + spacing.sm);
 /** Fills the space between the header and the card, and frames the globe in it. */
 export const GlobeControls = memo(function GlobeControls({ camera }: { camera: OrbitCamera }) {
   const recenterCamera = useRecentering(camera);
+  const isSpaceInView = useIsCameraBeyond(camera, SPACE_VIEW_DISTANCE);
   const windowHeight = useWindowDimensions().height;
   const [layout, setLayout] = useState<ScreenRect | null>(null);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
@@ -35,6 +39,7 @@ export const GlobeControls = memo(function GlobeControls({ camera }: { camera: O
           <ForecastBadges />
           <EpochChip />
         </View>
+        <SpaceNotes isSpaceInView={isSpaceInView} />
         <Legend />
       </View>
       <View style={styles.buttons}>

@@ -44,10 +44,17 @@ export class OrbitCamera extends PerspectiveCamera {
   private framing: { centerY: number; focalLength: number } | null = null;
   private readonly velocity = new Vector2();
   private flight: Flight | null = null;
+  private readonly distanceListeners = new Set<() => void>();
 
   constructor(private readonly requestFrame: () => void) {
     super();
   }
+
+  /** Returns the function that unsubscribes. */
+  readonly subscribeToDistance = (listener: () => void): (() => void) => {
+    this.distanceListeners.add(listener);
+    return () => this.distanceListeners.delete(listener);
+  };
 
   setFreeArea(freeArea: ScreenRect): void {
     this.freeArea = freeArea;
@@ -98,7 +105,7 @@ export class OrbitCamera extends PerspectiveCamera {
   /** A `scale` above 1 moves closer. */
   zoomView(scale: number): void {
     const altitude = (this.distance - 1) / scale ** ZOOM_EXPONENT;
-    this.distance = clamp(1 + altitude, MIN_DISTANCE, MAX_DISTANCE);
+    this.setDistance(clamp(1 + altitude, MIN_DISTANCE, MAX_DISTANCE));
     this.requestFrame();
   }
 
@@ -116,6 +123,11 @@ export class OrbitCamera extends PerspectiveCamera {
     this.updateProjectionMatrix();
     this.updateMatrixWorld();
     return isReframing || isFlying || hasInertia;
+  }
+
+  private setDistance(distance: number): void {
+    this.distance = distance;
+    this.distanceListeners.forEach((listener) => listener());
   }
 
   private advanceFraming({ width, height }: ScreenSize, deltaMs: number): boolean {
@@ -139,7 +151,7 @@ export class OrbitCamera extends PerspectiveCamera {
     const { startOrientation, endOrientation, startDistance, elapsedMs } = this.flight;
     const fraction = MathUtils.smootherstep(elapsedMs, 0, FLIGHT_DURATION_MS);
     this.quaternion.slerpQuaternions(startOrientation, endOrientation, fraction);
-    this.distance = DEFAULT_DISTANCE * (startDistance / DEFAULT_DISTANCE) ** (1 - fraction);
+    this.setDistance(DEFAULT_DISTANCE * (startDistance / DEFAULT_DISTANCE) ** (1 - fraction));
     if (fraction === 1) this.flight = null;
     return fraction < 1;
   }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
@@ -18,16 +19,18 @@ export function useGlobeGestures(
   onPickObserver: (observer: Observer) => void,
 ): ComposedGesture {
   const { haptics } = useServices();
+  const navigation = useNavigation();
 
   return useMemo(() => {
     const tap = Gesture.Tap()
       .withTestId('globe-tap')
       .runOnJS(true)
       .onStart((point) => {
-        const observer = host.getView()?.pickObserver(point);
-        if (!observer) return;
+        const target = host.getView()?.pickTarget(point);
+        if (!target) return;
         haptics.playSelection();
-        onPickObserver(observer);
+        if ('kind' in target) navigation.navigate('ObjectDetail', { object: target });
+        else onPickObserver(target);
       });
 
     const longPress = Gesture.LongPress()
@@ -45,7 +48,7 @@ export function useGlobeGestures(
       });
 
     return Gesture.Race(createCameraGesture(camera), longPress, tap);
-  }, [host, camera, haptics, onPickObserver]);
+  }, [host, camera, haptics, navigation, onPickObserver]);
 }
 
 function createCameraGesture(camera: OrbitCamera): ComposedGesture {

@@ -8,7 +8,8 @@ export interface LabelStyle {
   hasBackground?: boolean;
 }
 
-export type LabelVariant = 'pin' | 'body' | 'star' | 'satellite' | 'constellation' | 'compassPoint';
+export type LabelVariant =
+  'pin' | 'body' | 'star' | 'satellite' | 'rocket' | 'constellation' | 'compassPoint';
 
 export const LABEL_STYLES: Record<LabelVariant, LabelStyle> = {
   pin: {
@@ -21,6 +22,7 @@ export const LABEL_STYLES: Record<LabelVariant, LabelStyle> = {
   body: { font: 'system', fontSize: 12, letterSpacing: 0, color: 'accentHighlight' },
   star: { font: 'system', fontSize: 11, letterSpacing: 0, color: 'textSecondary' },
   satellite: { font: 'system', fontSize: 10, letterSpacing: 0, color: 'info', hasBackground: true },
+  rocket: { font: 'system', fontSize: 10, letterSpacing: 0, color: 'rocket', hasBackground: true },
   constellation: { font: 'display', fontSize: 12, letterSpacing: 2, color: 'accent' },
   compassPoint: { font: 'display', fontSize: 16, letterSpacing: 1, color: 'accent' },
 };

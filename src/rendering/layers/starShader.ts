@@ -1,19 +1,22 @@
 import { PROJECT_DIRECTION_GLSL } from './celestialSphere';
 
-/** Declares `drawStar`, which a vertex shader calls once, and the uniform `uLimitingMagnitude`. */
-export const DRAW_STAR_GLSL = /* glsl */ `
-  ${PROJECT_DIRECTION_GLSL}
-  uniform float uLimitingMagnitude;
-  varying vec3 vColor;
-  varying float vCoreIntensity;
-  varying float vHaloIntensity;
-  varying float vRadiusInSigmas;
-
+export const STAR_COLOR_GLSL = /* glsl */ `
   vec3 getStarColor(float colorIndex) {
     vec3 color = mix(vec3(0.5, 0.66, 1.0), vec3(0.92, 0.94, 1.0), smoothstep(-0.3, 0.45, colorIndex));
     color = mix(color, vec3(1.0, 0.86, 0.62), smoothstep(0.4, 1.1, colorIndex));
     return mix(color, vec3(1.0, 0.58, 0.32), smoothstep(1.0, 1.9, colorIndex));
   }
+`;
+
+/** Declares `drawStar`, which a vertex shader calls once, and the uniform `uLimitingMagnitude`. */
+export const DRAW_STAR_GLSL = /* glsl */ `
+  ${PROJECT_DIRECTION_GLSL}
+  ${STAR_COLOR_GLSL}
+  uniform float uLimitingMagnitude;
+  varying vec3 vColor;
+  varying float vCoreIntensity;
+  varying float vHaloIntensity;
+  varying float vRadiusInSigmas;
 
   // A Gaussian core and a halo, which grow with the star's magnitudes above the limit.
   void drawStar(vec3 direction, float magnitude, float colorIndex) {

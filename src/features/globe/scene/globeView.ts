@@ -4,7 +4,9 @@ import { getJ2000ToEarthFixedMatrix } from '@/domain/astronomy/frames';
 import { getSubsolarPosition } from '@/domain/astronomy/sun';
 import type { GeoPosition } from '@/domain/geo/position';
 import { convertToUnitVector } from '@/domain/geo/vector';
+import type { SkyObject } from '@/domain/skyObject';
 import type { Observer } from '@/domain/stations/station';
+import { SPACE_LABEL_CAPACITIES, SpaceScene } from '@/features/space/scene/SpaceScene';
 import type { LabelPool } from '@/rendering/labels/LabelPool';
 import type { Label, LabelCapacities } from '@/rendering/labels/layOutLabels';
 import { createSquare, type ScreenPoint, type ScreenSize } from '@/rendering/labels/screenSpace';
@@ -16,11 +18,10 @@ import { createAuroraLayer } from './auroraLayer';
 import { createEarthLayer } from './earthLayer';
 import { findGroundPosition, findTouchedTarget } from './picking';
 import { createPinLayer, type ProjectedPin } from './pinLayer';
-import { createSunMoonLayer } from './sunMoonLayer';
 import type { GlobeInput, GlobeLayerInput } from './types';
 import type { OrbitCamera } from '../OrbitCamera';
 
-export const GLOBE_LABEL_CAPACITIES: LabelCapacities = { pin: 12 };
+export const GLOBE_LABEL_CAPACITIES: LabelCapacities = { pin: 12, ...SPACE_LABEL_CAPACITIES };
 
 const LIMITING_MAGNITUDE = 6.6;
 // In points.
@@ -28,8 +29,8 @@ const PIN_RADIUS = 5;
 const PIN_LABEL_DISTANCE = 11;
 
 export interface GlobeView extends SceneView<GlobeInput> {
-  /** The observer whose pin or label is at `point` in the last frame. */
-  pickObserver: (point: ScreenPoint) => Observer | undefined;
+  /** The pinned observer or the object that is drawn or labelled at `point` in the last frame. */
+  pickTarget: (point: ScreenPoint) => Observer | SkyObject | null;
   pickGroundPosition: (point: ScreenPoint) => GeoPosition | null;
 }
 
@@ -42,13 +43,14 @@ export function createGlobeView(
   const pinLayer = createPinLayer(context);
   const layers: Layer<GlobeLayerInput>[] = [
     createStarLayer(context),
-    createSunMoonLayer(context),
     createEarthLayer(context),
     createAtmosphereLayer(context),
     auroraLayer,
     pinLayer,
   ];
-  const scene = new Scene().add(...layers.map((layer) => layer.object));
+  const space = new SpaceScene(context, camera);
+  const scene = new Scene().add(space.object, ...layers.map((layer) => layer.object));
+  let layerInput: GlobeLayerInput;
   let viewport: ScreenSize = { width: 1, height: 1 };
   let projectedPins: ProjectedPin[] = [];
 
@@ -56,7 +58,7 @@ export function createGlobeView(
     scene,
     camera,
     update(input) {
-      const layerInput = {
+      layerInput = {
         ...input,
         j2000ToWorld: getJ2000ToEarthFixedMatrix(input.timeMs),
         sunDirection: convertToUnitVector(getSubsolarPosition(input.timeMs)),
@@ -68,18 +70,28 @@ export function createGlobeView(
       const isCameraMoving = camera.advanceFrame(frame);
       viewport = frame.viewport;
       projectedPins = pinLayer.projectPins(camera, viewport);
+      const { labels, obstacles } = space.prepareFrame(layerInput, frame);
       labelPool.showLabels(
-        projectedPins.map(createPinLabel),
+        [...projectedPins.map(createPinLabel), ...labels],
         camera.freeArea ?? { x: 0, y: 0, ...viewport },
-        projectedPins.map(({ anchor }) => createSquare(anchor, PIN_RADIUS)),
+        [...projectedPins.map(({ anchor }) => createSquare(anchor, PIN_RADIUS)), ...obstacles],
       );
       const isAuroraAnimating = auroraLayer.object.visible && !frame.isMotionReduced;
-      return isCameraMoving || isAuroraAnimating;
+      return isCameraMoving || isAuroraAnimating || space.isFading;
     },
-    pickObserver(point) {
+    pickTarget(point) {
+      const pins = projectedPins.map(({ observer, anchor }) => ({
+        id: getLabelId(observer),
+        object: observer,
+        anchor,
+      }));
+      const targets = [...pins, ...space.projectObjects()];
       const labelId = labelPool.findLabelAt(point)?.id;
-      const labelledPin = projectedPins.find(({ observer }) => getLabelId(observer) === labelId);
-      return (labelledPin ?? findTouchedTarget(projectedPins, point))?.observer;
+      const target =
+        targets.find(({ id }) => id === labelId) ??
+        findTouchedTarget(targets, point) ??
+        findTouchedTarget(space.projectStars(), point);
+      return target?.object ?? null;
     },
     pickGroundPosition: (point) => findGroundPosition(point, camera, viewport),
   };

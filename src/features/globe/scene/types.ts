@@ -1,5 +1,6 @@
 import type { RotationMatrix } from '@/domain/astronomy/frames';
 import type { Vector } from '@/domain/geo/vector';
+import type { Satellite } from '@/domain/satellites/satellite';
 import type { Layers } from '@/domain/settings/settings';
 import type { Observer } from '@/domain/stations/station';
 import type { TimelineKp } from '@/features/timeline/timelineKp';
@@ -15,6 +16,7 @@ export interface GlobeInput {
   epochYear: number;
   layers: Layers;
   pins: readonly Pin[];
+  satellites: readonly Satellite[];
   backgroundColor: string;
 }
 

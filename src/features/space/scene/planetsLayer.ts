@@ -1,0 +1,56 @@
+import { Group } from 'three';
+
+import { PLANETS } from '@/domain/astronomy/celestialBody';
+import { rotateVector } from '@/domain/astronomy/frames';
+import { subtractVectors, type Vector } from '@/domain/geo/vector';
+import { createSunlitBodyLayer } from '@/rendering/bodies/sunlitBodyLayer';
+import { setObjectRotation } from '@/rendering/layers/celestialSphere';
+import type { RenderContext } from '@/rendering/types';
+import { defaultPalette } from '@/theme/palettes';
+
+import { createOrbitLines } from './orbitLines';
+import { addFrontLight, placeBody } from './placeBody';
+import type { SpaceLayer } from './types';
+import { getCompressedState } from '../compressedOrbits';
+
+const EARTH_ORBIT_OPACITY = 1;
+const PLANET_ORBIT_OPACITY = 0.8;
+
+/** The planets and the eight orbits, around a Sun that is placed so that the Earth is on its own. */
+export function createPlanetsLayer(context: RenderContext): SpaceLayer {
+  const uOpacity = { value: 0 };
+  const orbits = createOrbitLines(context, { color: defaultPalette.accent, width: 1.1, uOpacity });
+  const planets = PLANETS.map((body) => ({ body, ...createSunlitBodyLayer(context, body) }));
+  let sunPosition: Vector;
+  let positions: Vector[];
+
+  return {
+    object: new Group().add(orbits.object, ...planets.map(({ object }) => object)),
+    update({ timeMs, j2000ToWorld }) {
+      const earthState = getCompressedState('earth', timeMs);
+      const planetStates = PLANETS.map((planet) => getCompressedState(planet, timeMs));
+      const convertToWorld = (position: Vector) =>
+        rotateVector(j2000ToWorld, subtractVectors(position, earthState.position));
+      sunPosition = convertToWorld([0, 0, 0]);
+      positions = planetStates.map(({ position }) => convertToWorld(position));
+
+      const states = [earthState, ...planetStates];
+      orbits.object.position.set(...sunPosition);
+      setObjectRotation(orbits.object, j2000ToWorld);
+      orbits.update({
+        positions: new Float32Array(states.flatMap(({ position }) => position)),
+        velocities: new Float32Array(states.flatMap(({ velocity }) => velocity)),
+        opacities: Float32Array.of(EARTH_ORBIT_OPACITY, ...PLANETS.map(() => PLANET_ORBIT_OPACITY)),
+      });
+    },
+    prepareFrame({ input: { timeMs, j2000ToWorld }, camera, fadeFraction }) {
+      uOpacity.value = fadeFraction;
+      return planets.map(({ body, object, update }, index) => {
+        const position = positions[index];
+        const sunDirection = addFrontLight(subtractVectors(sunPosition, position), camera, 1);
+        update({ timeMs, j2000ToWorld, sunDirection });
+        return placeBody(object, camera, { body, position, sizeFactor: fadeFraction });
+      });
+    },
+  };
+}

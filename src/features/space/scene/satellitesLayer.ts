@@ -1,0 +1,95 @@
+import { Group } from 'three';
+
+import { getVectorLength, subtractVectors } from '@/domain/geo/vector';
+import { writeSatelliteStates } from '@/domain/satellites/positions';
+import type { Satellite } from '@/domain/satellites/satellite';
+import { HOUR_MS } from '@/domain/time/duration';
+import type { RenderContext } from '@/rendering/types';
+import { defaultPalette } from '@/theme/palettes';
+
+import { createMarkerPoints } from './markerPoints';
+import { createOrbitLines } from './orbitLines';
+import { SPACE_VIEW_DISTANCE, type SpaceFrame, type SpaceLayer, type SpaceTarget } from './types';
+
+/** The ISS, Tiangong, Hubble and NOAA 20. */
+const FEATURED_NORAD_IDS = new Set([25544, 48274, 20580, 43013]);
+const MAX_LOW_ORBIT_PERIOD_MS = 4 * HOUR_MS;
+/** Hundreds of low orbits lie within a few points of the Earth, and at full strength would hide it. */
+const STYLES = {
+  featured: { markerRadius: 2.6, orbitOpacity: 1 },
+  high: { markerRadius: 1.6, orbitOpacity: 0.13 },
+  low: { markerRadius: 0.75, orbitOpacity: 0.025 },
+};
+/** In Earth radii. From further away a finger cannot tell one satellite from another. */
+const MAX_TARGET_DISTANCE = 70;
+/** In Earth radii. A tap on the ISS opens it, and not a docked or passing spacecraft. */
+const MIN_TARGET_SEPARATION = 0.3;
+const HIGH_LABEL_COUNT = 4;
+
+function getStyle({ noradId, periodMs }: Satellite) {
+  if (FEATURED_NORAD_IDS.has(noradId)) return STYLES.featured;
+  return periodMs > MAX_LOW_ORBIT_PERIOD_MS ? STYLES.high : STYLES.low;
+}
+
+function createPresentation(satellites: readonly Satellite[]) {
+  const styles = satellites.map(getStyle);
+  const listIndices = (styleName: keyof typeof STYLES) =>
+    [...styles.keys()].filter((index) => styles[index] === STYLES[styleName]);
+  return {
+    labelledIndices: [...listIndices('featured'), ...listIndices('high').slice(-HIGH_LABEL_COUNT)],
+    opacities: Float32Array.from(styles, (style) => style.orbitOpacity),
+    radii: Float32Array.from(styles, (style) => style.markerRadius),
+  };
+}
+
+function areSeparate(a: SpaceTarget, b: SpaceTarget): boolean {
+  return getVectorLength(subtractVectors(a.position, b.position)) > MIN_TARGET_SEPARATION;
+}
+
+/** Every satellite with its orbit, to the scale of the Earth. */
+export function createSatellitesLayer(context: RenderContext): SpaceLayer {
+  const uOpacity = { value: 0 };
+  const orbits = createOrbitLines(context, { color: defaultPalette.info, width: 1, uOpacity });
+  const markers = createMarkerPoints(context, defaultPalette.info, uOpacity);
+  let satellites: readonly Satellite[] = [];
+  let presentation = createPresentation(satellites);
+  let positions = new Float32Array();
+
+  function createTargets(indices: number[], { camera }: SpaceFrame): SpaceTarget[] {
+    if (camera.position.length() > MAX_TARGET_DISTANCE) return [];
+    return indices.map((index) => ({
+      id: `satellite ${satellites[index].noradId}`,
+      object: { kind: 'satellite', noradId: satellites[index].noradId },
+      position: [positions[3 * index], positions[3 * index + 1], positions[3 * index + 2]],
+      radius: 0,
+      text: satellites[index].name,
+      variant: 'satellite',
+    }));
+  }
+
+  return {
+    object: new Group().add(orbits.object, markers.object),
+    update(input) {
+      if (input.satellites !== satellites) presentation = createPresentation(input.satellites);
+      satellites = input.satellites;
+      positions = new Float32Array(3 * satellites.length);
+      const velocities = new Float32Array(3 * satellites.length);
+      writeSatelliteStates(satellites, input.timeMs, positions, velocities);
+      orbits.update({ positions, velocities, opacities: presentation.opacities });
+      markers.update({ positions, radii: presentation.radii });
+    },
+    prepareFrame(frame) {
+      // The markers converge with distance, and at full strength would merge.
+      const strength = Math.min(1, Math.sqrt(SPACE_VIEW_DISTANCE / frame.camera.position.length()));
+      uOpacity.value = frame.fadeFraction * strength;
+      return createTargets(presentation.labelledIndices, frame);
+    },
+    listTargets(frame) {
+      const labelledTargets = createTargets(presentation.labelledIndices, frame);
+      const otherTargets = createTargets([...satellites.keys()], frame).filter((target) =>
+        labelledTargets.every((labelledTarget) => areSeparate(target, labelledTarget)),
+      );
+      return [...labelledTargets, ...otherTargets];
+    },
+  };
+}
