@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, use, useEffect } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -59,12 +59,7 @@ export function Sheet({ title, subtitle, height, onClose, children }: SheetProps
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
         >
-          <Pressable
-            aria-hidden
-            focusable={false}
-            style={StyleSheet.absoluteFill}
-            onPress={onClose}
-          />
+          <Backdrop onPress={onClose} />
           <Animated.View
             style={[
               styles.sheet,
@@ -92,6 +87,22 @@ export function Sheet({ title, subtitle, height, onClose, children }: SheetProps
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+/** Ignores the end of a touch that began elsewhere, such as the gesture that opened the sheet. */
+function Backdrop({ onPress }: { onPress: () => void }) {
+  const hasTouchBegun = useRef(false);
+  return (
+    <Pressable
+      aria-hidden
+      focusable={false}
+      style={StyleSheet.absoluteFill}
+      onPressIn={() => {
+        hasTouchBegun.current = true;
+      }}
+      onPress={() => hasTouchBegun.current && onPress()}
+    />
   );
 }
 
