@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { convertToGeoPosition } from '@/domain/geo/vector';
 import { OVAL_MERIDIAN_COUNT } from '@/domain/aurora/ovalMeridians';
+import { convertToGeoPosition } from '@/domain/geo/vector';
 import { CGM_MESH } from '@/rendering/oval/MagneticFrame';
 
 import { findDrawCalls } from './drawCalls';

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_HEIGHT,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },

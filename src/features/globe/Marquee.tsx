@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -14,6 +15,8 @@ import Animated, {
 import { AppText } from '@/components/AppText';
 import { useIsScreenVisible } from '@/components/useIsScreenVisible';
 import { SECOND_MS } from '@/domain/time/duration';
+import { useTheme } from '@/theme/ThemeContext';
+import { addOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
 const POINTS_PER_SECOND = 36;
@@ -33,6 +36,8 @@ export function Marquee({ text }: { text: string }) {
 }
 
 function ScrollingText({ text }: { text: string }) {
+  const { background } = useTheme().colors;
+  const transparentBackground = addOpacity(background, 0);
   const isVisible = useIsScreenVisible();
   const [lineWidth, setLineWidth] = useState(0);
   const offsetX = useSharedValue(0);
@@ -55,24 +60,33 @@ function ScrollingText({ text }: { text: string }) {
 
   // The scroll view gives the line an unbounded width. The second copy follows the first in.
   return (
-    <ScrollView horizontal scrollEnabled={false} style={styles.viewport}>
-      <Animated.View style={[styles.row, offsetStyle]}>
-        <View
-          style={styles.line}
-          onLayout={({ nativeEvent }) => setLineWidth(nativeEvent.layout.width)}
-        >
-          {segments}
-        </View>
-        <View style={styles.line}>{segments}</View>
-      </Animated.View>
-    </ScrollView>
+    <View style={styles.viewport}>
+      <ScrollView horizontal scrollEnabled={false} showsHorizontalScrollIndicator={false}>
+        <Animated.View style={[styles.row, offsetStyle]}>
+          <View
+            style={styles.line}
+            onLayout={({ nativeEvent }) => setLineWidth(nativeEvent.layout.width)}
+          >
+            {segments}
+          </View>
+          <View style={styles.line}>{segments}</View>
+        </Animated.View>
+      </ScrollView>
+      <LinearGradient
+        colors={[background, transparentBackground, transparentBackground, background]}
+        locations={[0, 0.025, 0.88, 1]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, pointerEvents: 'none' },
-  staticLine: { flex: 1, marginRight: spacing.lg },
-  row: { flexDirection: 'row' },
+  staticLine: { flex: 1, marginLeft: spacing.sm, marginRight: spacing.lg },
+  row: { flexDirection: 'row', paddingLeft: spacing.sm },
   line: { flexDirection: 'row', gap: 4, minWidth: 360, paddingRight: 64 },
   text: { fontSize: 13 },
 });

@@ -70,8 +70,9 @@ export class OrbitCamera extends PerspectiveCamera {
       startOrientation: this.quaternion.clone(),
       endOrientation: new Quaternion().setFromRotationMatrix(new Matrix4().makeBasis(x, y, z)),
       startDistance: this.distance,
-      elapsedMs: this.framing ? 0 : FLIGHT_DURATION_MS,
+      elapsedMs: 0,
     };
+    if (!this.framing) this.advanceFlight(FLIGHT_DURATION_MS);
     this.requestFrame();
   }
 

@@ -33,5 +33,5 @@ export function Ticker() {
 }
 
 const styles = StyleSheet.create({
-  ticker: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.lg },
+  ticker: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.lg },
 });

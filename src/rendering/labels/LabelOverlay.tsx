@@ -45,6 +45,7 @@ function LabelView({ slot, fontScale }: { slot: LabelSlot; fontScale: number }) 
     [slot, content, position],
   );
 
+  // A React render of a TextInput takes the native `text` from `defaultValue`.
   const textProps = useAnimatedProps(() => {
     const { text } = content.get();
     return { text, defaultValue: text };

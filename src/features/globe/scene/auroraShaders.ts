@@ -21,7 +21,9 @@ const VERTEX_PRELUDE = /* glsl */ `
 
   float getGain(float mltHours) {
     float insideHours = min(mltHours - float(${CUSP_START_MLT_HOURS}), float(${CUSP_END_MLT_HOURS}) - mltHours);
-    return mix(uGainOutsideCusp, uGainInsideCusp, smoothstep(-1.0, 1.0, insideHours / float(${CUSP_FADE_HOURS})));
+    // From close by the band fills the screen, and the ground must stay recognisable through it.
+    float zoomGain = mix(0.4, 1.0, smoothstep(1.1, 1.8, length(cameraPosition)));
+    return zoomGain * mix(uGainOutsideCusp, uGainInsideCusp, smoothstep(-1.0, 1.0, insideHours / float(${CUSP_FADE_HOURS})));
   }
 
   vec3 getAuroraPosition(float absoluteLat, float mltHours, float altitudeKm) {

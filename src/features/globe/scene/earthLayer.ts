@@ -1,9 +1,9 @@
-import dayMap from '@assets/textures/earth-day.jpg';
-import lightsAndWaterMap from '@assets/textures/earth-lights-water.png';
 import { Mesh, SphereGeometry, Vector3 } from 'three';
 
 import { createMaterial } from '@/rendering/createMaterial';
 import type { Layer, RenderContext } from '@/rendering/types';
+import dayMap from '@assets/textures/earth-day.jpg';
+import lightsAndWaterMap from '@assets/textures/earth-lights-water.png';
 
 import { type GlobeLayerInput, RENDER_ORDER } from './types';
 

@@ -25,7 +25,7 @@ export const GLOBE_LABEL_CAPACITIES: LabelCapacities = { pin: 12, ...SPACE_LABEL
 
 const LIMITING_MAGNITUDE = 6.6;
 // In points.
-const PIN_RADIUS = 5;
+const PIN_RADIUS = 9;
 const PIN_LABEL_DISTANCE = 11;
 
 export interface GlobeView extends SceneView<GlobeInput> {
