@@ -46,9 +46,7 @@ const FRAGMENT_PRELUDE = /* glsl */ `
 
   // Premultiplied alpha. The light also hides part of the ground, or it would vanish over ice.
   void emitLight(vec3 color, float intensity, float occlusion) {
-    // Night vision has no hue to set the aurora apart, so there it is brighter.
-    vec3 light = applyNightVision(color * (1.0 + 0.8 * uNightVision));
-    gl_FragColor = vec4(light, occlusion) * min(intensity, 1.0) * uAuroraOpacity;
+    gl_FragColor = vec4(applyNightVision(color), occlusion) * min(intensity, 1.0) * uAuroraOpacity;
   }
 `;
 
