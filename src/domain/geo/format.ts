@@ -5,6 +5,7 @@ import type { Units } from '../settings/settings';
 
 const KM_PER_MILE = 1.609344;
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+const CARDINAL_DIRECTIONS = ['north', 'east', 'south', 'west'];
 
 /** For example "69.65° N, 18.96° E". */
 export function formatPosition({ lat, lon }: GeoPosition): string {
@@ -29,6 +30,11 @@ export function formatDistance(distanceKm: number, units: Units): string {
 export function formatCompassPoint(azimuthDeg: number): string {
   const sectorDeg = 360 / COMPASS_POINTS.length;
   return COMPASS_POINTS[Math.floor(normalizeAzimuth(azimuthDeg + sectorDeg / 2) / sectorDeg)];
+}
+
+/** The nearest of the four cardinal directions, for example "north". */
+export function formatCardinalDirection(azimuthDeg: number): string {
+  return CARDINAL_DIRECTIONS[Math.floor(normalizeAzimuth(azimuthDeg + 45) / 90)];
 }
 
 /** For example "24° NNE". */

@@ -67,6 +67,24 @@ describe('a night with a chance', () => {
     });
   });
 
+  test('does not call a strong display low', () => {
+    expect(formatTonight(EDINBURGH, EVENING, repeatKp(9)).detail).toMatch(
+      /^Look north for a strong display\./,
+    );
+  });
+
+  test('says that a storm can start well before its best hours', () => {
+    expect(formatTonight(TROMSO, '2027-01-15T12:00Z', repeatKp(9)).detail).toMatch(
+      /It may start as early as 1[67]:\d0\./,
+    );
+  });
+
+  test('warns of twilight in a night that does not get fully dark', () => {
+    expect(formatTonight(TROMSO, '2027-04-25T12:00Z', repeatKp(4)).detail).toContain(
+      'Twilight will dim it.',
+    );
+  });
+
   test('suggests a camera when the chance is low', () => {
     expect(formatTonight(EDINBURGH, EVENING, repeatKp(4))).toMatchObject({
       headline: expect.stringMatching(/^Try a camera /),
@@ -119,6 +137,30 @@ describe('a night without a chance', () => {
       chance: 'unknown',
       headline,
     });
+  });
+});
+
+describe('on a dark morning', () => {
+  const MORNING = '2027-01-15T06:00Z';
+
+  test('tonight is the coming evening when no chance remains before dawn', () => {
+    expect(formatTonight(EDINBURGH, MORNING, [1, 1, 1, 1, 7, 7, 7, 7, 1])).toMatchObject({
+      name: 'Tonight',
+      chance: 'high',
+    });
+  });
+
+  test('a remaining window is named "This morning"', () => {
+    expect(formatTonight(TROMSO, MORNING, repeatKp(3))).toMatchObject({
+      name: 'This morning',
+      headline: expect.stringContaining('now until'),
+    });
+  });
+
+  test('a window with only minutes left gives way to the evening', () => {
+    expect(formatTonight(TROMSO, '2026-12-21T08:25Z', repeatKp(2)).headline).toBe(
+      'Go out 21:00–00:00',
+    );
   });
 });
 

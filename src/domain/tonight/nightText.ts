@@ -1,6 +1,7 @@
 import { CHANCE_LABELS } from './instantText';
 import type { ForecastGap, NightForecast, NightStep } from './types';
 import {
+  formatBrightnessSentences,
   formatLookDirection,
   formatLookSentence,
   formatMoonSentence,
@@ -12,7 +13,7 @@ import type { TimeFormatter } from '../time/timeFormatter';
 const MAX_UNAMBIGUOUS_LEAD_MS = 18 * HOUR_MS;
 
 export interface NightText {
-  /** "Tonight" or "Friday night" */
+  /** "This morning", "Tonight" or "Friday night" */
   name: string;
   /** The best chance of the night, for a badge with `CHANCE_LABELS`. */
   chance: NightStep['chance'];
@@ -26,16 +27,20 @@ export interface NightText {
 
 /** Times are in the zone of `formatter`. Naming that zone is left to the caller. */
 export function formatNight(night: NightForecast, formatter: TimeFormatter): NightText {
-  const precedingNoonMs = night.solarMidnightMs - DAY_MS / 2;
-  return {
-    name: night.isTonight ? 'Tonight' : `${formatter.formatWeekday(precedingNoonMs)} night`,
-    ...formatOutcome(night, formatter),
-  };
+  return { name: formatNightName(night, formatter), ...formatOutcome(night, formatter) };
+}
+
+function formatNightName(
+  { period, solarMidnightMs }: NightForecast,
+  formatter: TimeFormatter,
+): string {
+  if (period === 'later') return `${formatter.formatWeekday(solarMidnightMs - DAY_MS / 2)} night`;
+  return period === 'tonight' ? 'Tonight' : 'This morning';
 }
 
 function formatOutcome(night: NightForecast, formatter: TimeFormatter): Omit<NightText, 'name'> {
-  const { outcome, forecastGaps, isTonight } = night;
-  const nightSuffix = isTonight ? ' tonight' : '';
+  const { outcome, forecastGaps, period } = night;
+  const nightSuffix = period === 'tonight' ? ' tonight' : '';
   const gapTexts = forecastGaps.map((gap) => formatForecastGap(gap, formatter));
   const gapSentences = gapTexts.map((text) => `${text}.`);
 
@@ -49,6 +54,7 @@ function formatOutcome(night: NightForecast, formatter: TimeFormatter): Omit<Nig
         headline: `${window.chance === 'low' ? 'Try a camera' : 'Go out'} ${timesText}`,
         detail: [
           formatLookSentence(window),
+          ...formatBrightnessSentences(window, formatter),
           formatMoonSentence(window.moonlight, formatter),
           ...gapSentences,
           'Clouds are not included.',
@@ -92,13 +98,14 @@ function formatOutcome(night: NightForecast, formatter: TimeFormatter): Omit<Nig
 
 /** In 24 hours of darkness, a clock time late in the night would otherwise read as just past. */
 function formatDayPrefix(
-  { isTonight, steps }: NightForecast,
+  { period, steps }: NightForecast,
   timeMs: number,
   formatter: TimeFormatter,
 ): string {
   const startMs = steps[0].timeMs;
   const isNextDay = formatter.formatDate(timeMs) !== formatter.formatDate(startMs);
-  return isTonight && isNextDay && timeMs - startMs > MAX_UNAMBIGUOUS_LEAD_MS ? 'tomorrow ' : '';
+  const isAmbiguous = isNextDay && timeMs - startMs > MAX_UNAMBIGUOUS_LEAD_MS;
+  return period === 'tonight' && isAmbiguous ? 'tomorrow ' : '';
 }
 
 function joinPhrases(first: string, second: string | null): string {

@@ -5,25 +5,38 @@ import {
   type ViewingConditions,
 } from './chance';
 import { findForecastGaps } from './forecastGaps';
-import { findNightTimes, getNextStepTime } from './nightTimes';
+import { findNightTimes, getNextStepTime, NIGHT_STEP_MS } from './nightTimes';
 import type { NightForecast, NightOutcome, NightStep } from './types';
 import { findViewingWindow, type EstimatedStep } from './viewingWindow';
 import { getNearestSolarMidnight } from '../astronomy/sun';
 import { interpolateKp, MAX_KP } from '../forecast/kp';
 import type { KpForecastBin } from '../forecast/types';
 import type { GeoPosition } from '../geo/position';
-import { DAY_MS } from '../time/duration';
+import { DAY_MS, HOUR_MS } from '../time/duration';
 
 /** With tonight, these span NOAA's three days. */
 const FOLLOWING_NIGHT_COUNT = 2;
 
-/** The rest of the current night at `position`, or the next; 24 hours in unbroken darkness. */
+/** This long after solar midnight, people mean the coming evening by "tonight". */
+const MORNING_OFFSET_MS = 3 * HOUR_MS;
+
+/**
+ * The rest of the current night at `position`, or the next; 24 hours in unbroken darkness.
+ * In the morning, the current night counts only while a window in it has half an hour left.
+ */
 export function computeTonight(
   position: GeoPosition,
   nowMs: number,
   bins: readonly KpForecastBin[],
 ): NightForecast {
-  return computeNight(position, nowMs, nowMs, bins);
+  const night = computeNight(position, nowMs, nowMs, bins);
+  const { solarMidnightMs, outcome } = night;
+  if (nowMs - solarMidnightMs < MORNING_OFFSET_MS) return { ...night, period: 'tonight' };
+  if (outcome.kind === 'window' && outcome.window.endMs - nowMs >= NIGHT_STEP_MS) {
+    return { ...night, period: 'thisMorning' };
+  }
+  const noonMs = getNextStepTime(solarMidnightMs + DAY_MS / 2);
+  return { ...computeNight(position, noonMs, nowMs, bins), period: 'tonight' };
 }
 
 /** The two nights after the one that `computeTonight` gives; noon to noon in unbroken darkness. */
@@ -32,15 +45,11 @@ export function computeFollowingNights(
   nowMs: number,
   bins: readonly KpForecastBin[],
 ): NightForecast[] {
-  const midnightMs = getNightMidnight(position, findNightTimes(position, nowMs));
+  const { solarMidnightMs } = computeTonight(position, nowMs, bins);
   return Array.from({ length: FOLLOWING_NIGHT_COUNT }, (_, index) => {
-    const noonMs = midnightMs + (index + 0.5) * DAY_MS;
-    return computeNight(position, getNextStepTime(noonMs), nowMs, bins);
+    const noonMs = getNextStepTime(solarMidnightMs + (index + 0.5) * DAY_MS);
+    return { ...computeNight(position, noonMs, nowMs, bins), period: 'later' };
   });
-}
-
-function getNightMidnight(position: GeoPosition, timesMs: readonly number[]): number {
-  return getNearestSolarMidnight(position, timesMs[Math.floor(timesMs.length / 2)]);
 }
 
 function computeNight(
@@ -48,7 +57,7 @@ function computeNight(
   fromMs: number,
   nowMs: number,
   bins: readonly KpForecastBin[],
-): NightForecast {
+): Omit<NightForecast, 'period'> {
   const timesMs = findNightTimes(position, fromMs);
   const steps: NightStep[] = [];
   const darkConditions: ViewingConditions[] = [];
@@ -74,8 +83,7 @@ function computeNight(
   );
   const window = findViewingWindow(position, estimatedSteps, nowMs);
   return {
-    isTonight: fromMs === nowMs,
-    solarMidnightMs: getNightMidnight(position, timesMs),
+    solarMidnightMs: getNearestSolarMidnight(position, timesMs[Math.floor(timesMs.length / 2)]),
     steps,
     outcome: window
       ? { kind: 'window', window }

@@ -28,10 +28,13 @@ export interface ViewingWindow extends TimeRange {
   /** The window starts at the present instant. */
   isInProgress: boolean;
   peakMs: number;
-  /** The best chance of the night. This and the next two fields describe `peakMs`. */
+  /** The best chance of the night. This and the next three fields describe `peakMs`. */
   chance: Exclude<AuroraChance, 'none'>;
   strength: AuroraStrength;
   direction: LookDirection;
+  isTwilight: boolean;
+  /** When strong aurora can begin, if that is an hour or more before the window; otherwise null. */
+  earlyOnsetMs: number | null;
   /** Null when the Moon is down throughout. */
   moonlight: Moonlight | null;
 }
@@ -55,8 +58,8 @@ export interface ForecastGap {
 }
 
 export interface NightForecast {
-  /** False for the following nights. */
-  isTonight: boolean;
+  /** `thisMorning` is the end of a night under way; `later` is one of the following nights. */
+  period: 'thisMorning' | 'tonight' | 'later';
   /** Identifies the night. It can be in the past. */
   solarMidnightMs: number;
   /** Never empty. On each half hour, after a first step at the present for a night under way. */

@@ -10,13 +10,14 @@ import type {
 import { convertToHorizontalPosition } from '../astronomy/frames';
 import { getMoonIlluminatedFraction } from '../astronomy/moon';
 import { findRiseSetEvents, isAboveHorizon } from '../astronomy/riseSet';
+import { getTwilightPhase } from '../astronomy/twilight';
 import { AURORA_ALTITUDE_KM } from '../aurora/oval';
 import { getLineOfSight } from '../aurora/skyProjection';
 import { getLocalAxes } from '../geo/greatCircle';
 import type { GeoPosition } from '../geo/position';
 import { convertCgmToUnitVector } from '../magnetic/cgm';
 import { getEpochYear } from '../magnetic/epoch';
-import { MINUTE_MS } from '../time/duration';
+import { HOUR_MS, MINUTE_MS } from '../time/duration';
 
 const HALF_WINDOW_MS = 90 * MINUTE_MS;
 const MIN_MODERATE_FLUX = 2;
@@ -56,6 +57,8 @@ export function findViewingWindow(
     isInProgress: startMs === nowMs,
     peakMs,
     ...advice,
+    isTwilight: getTwilightPhase(peak.conditions.sunElevationDeg) === 'nautical',
+    earlyOnsetMs: findEarlyOnset(steps, startMs),
     moonlight: getMoonlight(position, startMs, endMs),
   };
 }
@@ -70,6 +73,14 @@ export function getViewingAdvice(position: GeoPosition, step: EstimatedStep): Vi
 function isBetterEstimate(candidate: AuroraEstimate, best: AuroraEstimate): boolean {
   if (candidate.chance === best.chance) return candidate.flux > best.flux;
   return AURORA_CHANCES.indexOf(candidate.chance) > AURORA_CHANCES.indexOf(best.chance);
+}
+
+/** A storm can be strong for hours before its peak, which the window alone would hide. */
+function findEarlyOnset(steps: readonly EstimatedStep[], windowStartMs: number): number | null {
+  const onsetMs = steps.find(
+    ({ estimate }) => estimate.chance === 'high' && estimate.flux >= MIN_STRONG_FLUX,
+  )?.conditions.timeMs;
+  return onsetMs !== undefined && onsetMs <= windowStartMs - HOUR_MS ? onsetMs : null;
 }
 
 function classifyStrength(flux: number): AuroraStrength {

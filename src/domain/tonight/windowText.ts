@@ -5,10 +5,9 @@ import type {
   ViewingAdvice,
   ViewingWindow,
 } from './types';
+import { formatCardinalDirection } from '../geo/format';
 import type { TimeFormatter } from '../time/timeFormatter';
 
-/** Four points are enough, because an auroral arc spans half the horizon. */
-const DIRECTION_NAMES = ['north', 'east', 'south', 'west'];
 export const MAX_LOW_ELEVATION_DEG = 15;
 
 const MAX_THIN_MOON_FRACTION = 0.25;
@@ -30,18 +29,29 @@ export function formatWindowTimes(
     : formatter.formatTimeRange(startMs, endMs);
 }
 
-/** "overhead" or, for example, "north". */
+/** "overhead" or a cardinal direction, which is enough for an arc that spans half the horizon. */
 export function formatLookDirection({ isOverhead, azimuthDeg }: LookDirection): string {
-  return isOverhead ? 'overhead' : DIRECTION_NAMES[Math.round(azimuthDeg / 90) % 4];
+  return isOverhead ? 'overhead' : formatCardinalDirection(azimuthDeg);
 }
 
 /** For example "Look low in the north for a faint glow." */
 export function formatLookSentence({ chance, direction, strength }: ViewingAdvice): string {
-  const isLow = direction.elevationDeg < MAX_LOW_ELEVATION_DEG;
+  // Any greater strength means bright aurora within 4°, which stands high wherever the peak is.
+  const isLow = strength === 'faint' && direction.elevationDeg < MAX_LOW_ELEVATION_DEG;
   const directionText = `${isLow ? 'low in the ' : ''}${formatLookDirection(direction)}`;
   return chance === 'low'
     ? `Look ${directionText}: a camera may catch it.`
     : `Look ${directionText}${STRENGTH_SUFFIXES[strength]}.`;
+}
+
+/** What the window's times and strength leave unsaid; usually nothing. */
+export function formatBrightnessSentences(
+  { isTwilight, earlyOnsetMs }: ViewingWindow,
+  formatter: TimeFormatter,
+): string[] {
+  if (isTwilight) return ['Twilight will dim it.'];
+  if (earlyOnsetMs === null) return [];
+  return [`It may start as early as ${formatter.formatTime(earlyOnsetMs)}.`];
 }
 
 /** For example "A bright Moon sets at 23:40." */
