@@ -136,6 +136,14 @@ describe('for any oval and observer', () => {
     assertSkyProperty(({ band, status }) => expect(band === null).toBe(status === 'notVisible'));
   });
 
+  test('the nearest edge is the highest point of a band that is not overhead', () => {
+    assertSkyProperty(({ band, status, nearestEdge }) => {
+      fc.pre(status === 'onHorizon');
+      const maxElevationDeg = Math.max(...band.polygon.map(({ elevationDeg }) => elevationDeg));
+      expect(Math.abs(nearestEdge.elevationDeg - maxElevationDeg)).toBeLessThan(2);
+    });
+  });
+
   test('consecutive points of the polygon are under 7° apart on the plot', () => {
     assertSkyProperty(({ band }) => {
       const points = (band?.polygon ?? []).map(projectToPlot);

@@ -1,7 +1,8 @@
 import { AURORA_ALTITUDE_KM, type HemisphereOval, type Oval } from './oval';
 import { computeOvalBoundaries, getMarginDeg } from './ovalBoundaries';
-import { getHorizonCosine } from './skyProjection';
-import { getBearing, getDistanceKm } from '../geo/greatCircle';
+import { getHorizonCosine, getLineOfSight } from './skyProjection';
+import { convertToHorizontalPosition } from '../astronomy/frames';
+import { getDistanceKm, getLocalAxes } from '../geo/greatCircle';
 import type { GeoPosition } from '../geo/position';
 import {
   addVectors,
@@ -26,6 +27,8 @@ export interface NearestEdge {
   bearingDeg: number;
   /** Along the ground. */
   distanceKm: number;
+  /** At the emission height. For an observer outside the band, this is its highest point. */
+  elevationDeg: number;
 }
 
 export function getVisibilityStatus(oval: Oval, position: GeoPosition): VisibilityStatus {
@@ -41,8 +44,12 @@ export function getVisibilityStatus(oval: Oval, position: GeoPosition): Visibili
 
 /** The nearest point below either edge of the oval in the observer's magnetic hemisphere. */
 export function findNearestEdge(oval: Oval, position: GeoPosition): NearestEdge {
-  const edge = convertToGeoPosition(findNearestEdgePoint(oval, convertToUnitVector(position)));
-  return { bearingDeg: getBearing(position, edge), distanceKm: getDistanceKm(position, edge) };
+  const axes = getLocalAxes(position);
+  const edgePoint = findNearestEdgePoint(oval, axes.up);
+  const lineOfSight = getLineOfSight(edgePoint, AURORA_ALTITUDE_KM, axes);
+  const { azimuthDeg, elevationDeg } = convertToHorizontalPosition(lineOfSight, axes);
+  const distanceKm = getDistanceKm(position, convertToGeoPosition(edgePoint));
+  return { bearingDeg: azimuthDeg, distanceKm, elevationDeg };
 }
 
 /** The oval on the same side of the dipole equator as the unit vector `observer`. */

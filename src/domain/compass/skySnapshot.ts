@@ -3,7 +3,7 @@ import { computeOval, type OvalParameters } from '../aurora/oval';
 import { computeSkyOval, type SkyBand, type SkyOval } from '../aurora/skyOval';
 import type { GeoPosition, HorizontalPosition } from '../geo/position';
 import { computeViewingConditions, estimateAurora } from '../tonight/chance';
-import type { AuroraInstant } from '../tonight/instantText';
+import type { AuroraInstant } from '../tonight/instant';
 import type { ViewingAdvice } from '../tonight/types';
 import { getViewingAdvice } from '../tonight/viewingWindow';
 

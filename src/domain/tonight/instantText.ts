@@ -1,6 +1,10 @@
 import { isTooBrightForAurora, type AuroraChance } from './chance';
+import type { AuroraInstant } from './instant';
+import { MAX_LOW_ELEVATION_DEG } from './windowText';
+import { formatElevation } from '../astronomy/bodyText';
 import { getTwilightPhase } from '../astronomy/twilight';
 import type { VisibilityStatus } from '../aurora/visibility';
+import { formatCardinalDirection } from '../geo/format';
 
 export const CHANCE_LABELS: Record<AuroraChance | 'unknown', string> = {
   high: 'High chance',
@@ -16,18 +20,8 @@ export const STATUS_LABELS: Record<VisibilityStatus, string> = {
   notVisible: 'Not visible',
 };
 
-const STATUS_PHRASES: Record<VisibilityStatus, string> = {
-  overhead: 'Oval overhead',
-  onHorizon: 'Oval on the horizon',
-  notVisible: 'Oval below the horizon',
-};
-
-/** One observer at one instant. */
-export interface AuroraInstant {
-  chance: AuroraChance;
-  status: VisibilityStatus;
-  sunElevationDeg: number;
-}
+const MAX_HORIZON_ELEVATION_DEG = 5;
+const MIN_NEAR_ZENITH_ELEVATION_DEG = 60;
 
 export interface InstantHeadline {
   /** "Fair chance" */
@@ -36,25 +30,45 @@ export interface InstantHeadline {
   detail: string;
 }
 
-/** Why the status alone would mislead, such as "too bright to see"; null when it would not. */
-export function formatStatusCaveat({
-  chance,
-  status,
-  sunElevationDeg,
-}: AuroraInstant): string | null {
-  if (isTooBrightForAurora(sunElevationDeg)) return 'too bright to see';
-  if (status === 'notVisible') return chance === 'none' ? null : 'its glow may show';
-  if (chance === 'none') return status === 'onHorizon' ? 'too low to see' : 'too faint to see';
-  return getTwilightPhase(sunElevationDeg) === 'nautical' ? 'dimmed by twilight' : null;
-}
-
-/** The chance first, then the status, with the reason where the two disagree. */
+/** The chance first, then where the oval stands, with the reason where the two disagree. */
 export function formatInstantHeadline(instant: AuroraInstant): InstantHeadline {
   const { chance, status } = instant;
-  const caveat = formatStatusCaveat(instant);
+  const phrase = `Oval ${formatOvalPosition(instant)}`;
+  const caveat = formatCaveat(instant);
   const conjunction = status === 'notVisible' && chance === 'none' ? 'and' : 'but';
   return {
     title: CHANCE_LABELS[chance],
-    detail: caveat ? `${STATUS_PHRASES[status]}, ${conjunction} ${caveat}` : STATUS_PHRASES[status],
+    detail: caveat ? `${phrase}, ${conjunction} ${caveat}` : phrase,
   };
+}
+
+/** Qualifies a status label that alone would mislead: "too bright to see", "reaches 70° up". */
+export function formatStatusQualifier(instant: AuroraInstant): string | null {
+  const { elevationDeg } = instant.nearestEdge;
+  const isHigh = instant.status === 'onHorizon' && elevationDeg >= MAX_LOW_ELEVATION_DEG;
+  return formatCaveat(instant) ?? (isHigh ? `reaches ${formatElevation(elevationDeg)}` : null);
+}
+
+/** The status `onHorizon` lasts until the band reaches the zenith, so it has several phrases. */
+function formatOvalPosition({ status, nearestEdge }: AuroraInstant): string {
+  if (status === 'overhead') return 'overhead';
+  if (status === 'notVisible') return 'below the horizon';
+  const { elevationDeg, bearingDeg } = nearestEdge;
+  const direction = formatCardinalDirection(bearingDeg);
+  if (elevationDeg < MAX_HORIZON_ELEVATION_DEG) return 'on the horizon';
+  if (elevationDeg < MAX_LOW_ELEVATION_DEG) return `low in the ${direction}`;
+  if (elevationDeg < MIN_NEAR_ZENITH_ELEVATION_DEG) return `in the ${direction}ern sky`;
+  return 'nearly overhead';
+}
+
+/** Why the chance differs from what the geometry suggests; null when it does not. */
+function formatCaveat(instant: AuroraInstant): string | null {
+  const { chance, status, nearestEdge, sunElevationDeg } = instant;
+  if (isTooBrightForAurora(sunElevationDeg)) return 'too bright to see';
+  if (status === 'notVisible') return chance === 'none' ? null : 'its glow may show';
+  if (chance === 'none') {
+    const isLow = status === 'onHorizon' && nearestEdge.elevationDeg < MAX_LOW_ELEVATION_DEG;
+    return isLow ? 'too low to see' : 'too faint to see';
+  }
+  return getTwilightPhase(sunElevationDeg) === 'nautical' ? 'dimmed by twilight' : null;
 }

@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { formatPosition } from '@/domain/geo/format';
 import type { Station } from '@/domain/stations/station';
-import { formatStatusCaveat, STATUS_LABELS } from '@/domain/tonight/instantText';
+import { formatStatusQualifier, STATUS_LABELS } from '@/domain/tonight/instantText';
 import { NightStrip } from '@/features/tonight/NightStrip';
 import { StatusPill } from '@/features/tonight/StatusPill';
 import { type FormattedNight, useTonight } from '@/features/tonight/useTonight';
@@ -27,12 +27,12 @@ export function StationSummary({ station, isSelected, ...touchableProps }: Stati
 
   const hasAlerts = alertsEnabled && station.notify;
   const positionText = formatPosition(station);
-  const caveat = instant && formatStatusCaveat(instant);
+  const qualifier = instant && formatStatusQualifier(instant);
   const nightText = formatNightSummary(night);
   const spokenParts = [
     station.name,
     instant && STATUS_LABELS[instant.status],
-    caveat,
+    qualifier,
     nightText,
     positionText,
     hasAlerts && 'storm alerts on',
@@ -60,7 +60,7 @@ export function StationSummary({ station, isSelected, ...touchableProps }: Stati
             <AppText variant="caption">{positionText}</AppText>
             {hasAlerts && <Icon name="notifications" size={12} color="textSecondary" />}
           </View>
-          {caveat && <AppText variant="caption">{caveat}</AppText>}
+          {qualifier && <AppText variant="caption">{qualifier}</AppText>}
         </View>
       </View>
       <NightStrip night={night} size="thin" />

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
 import type { GeoPosition } from '@/domain/geo/position';
-import { computeAuroraInstant } from '@/domain/tonight/instant';
-import type { AuroraInstant } from '@/domain/tonight/instantText';
+import { type AuroraInstant, computeAuroraInstant } from '@/domain/tonight/instant';
 import { selectCurrentOval } from '@/state/forecastOval';
 import { useAppSelector } from '@/state/hooks';
 
