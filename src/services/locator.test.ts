@@ -1,8 +1,10 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { deviceLocator } from './locator';
 
 jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
@@ -33,7 +35,20 @@ describe('requestPosition', () => {
     expect((await deviceLocator.requestPosition()).position).toEqual({ lat: 1, lon: 2 });
   });
 
+  test('does not request a permission that is granted', async () => {
+    await deviceLocator.requestPosition();
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('uses GPS without a settings dialog on Android, and the defaults on iOS', async () => {
+    await deviceLocator.requestPosition();
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+      Platform.OS === 'android' ? { accuracy: 4, mayShowUserSettingsDialog: false } : undefined,
+    );
+  });
+
   test('reports a denied permission', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
     expect(await deviceLocator.requestPosition()).toEqual({ status: 'denied' });
   });
@@ -51,6 +66,7 @@ describe('requestPosition', () => {
   });
 
   test('does not count the permission prompt towards the timeout', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
     Location.requestForegroundPermissionsAsync.mockReturnValue(
       new Promise((resolve) => setTimeout(resolve, 60_000, { granted: true })),
     );
