@@ -12,18 +12,21 @@ export interface AssetReader {
   readBytes: (moduleId: number, offset: number, byteCount: number) => Promise<Uint8Array>;
 }
 
-const fileUris = new Map<number, string>();
+/** One Asset joins concurrent downloads. Separate ones would each truncate the same cache file. */
+const assets = new Map<number, Asset>();
+
+// In an Android release build, Asset.fromModule marks an image as downloaded, with a drawable
+// name that expo-gl cannot open as its localUri. A new Asset copies the resource to a file.
+function createAsset(moduleId: number): Asset {
+  const { name, type, hash, uri } = Asset.fromModule(moduleId);
+  return new Asset({ name, type, hash, uri });
+}
 
 async function resolveFileUri(moduleId: number): Promise<string> {
-  const cachedUri = fileUris.get(moduleId);
-  if (cachedUri) return cachedUri;
-
-  // In an Android release build, Asset.fromModule marks an image as downloaded, with a drawable
-  // name that expo-gl cannot open as its localUri. A new Asset copies the resource to a file.
-  const { name, type, hash, uri } = Asset.fromModule(moduleId);
-  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
-  if (!localUri) throw new Error(`Asset ${name}.${type} has no localUri after its download`);
-  fileUris.set(moduleId, localUri);
+  const asset = assets.get(moduleId) ?? createAsset(moduleId);
+  assets.set(moduleId, asset);
+  const { name, localUri } = await asset.downloadAsync();
+  if (!localUri) throw new Error(`Asset ${name} has no localUri after its download`);
   return localUri;
 }
 
