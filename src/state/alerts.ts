@@ -4,6 +4,7 @@ import { getAlertSubscription } from '@/domain/alerts/subscription';
 import type { NotificationPermission } from '@/services/notifications';
 import type { AlertFailure } from '@/services/sendAlertSubscription';
 
+import { SETTINGS_KEY, STATIONS_KEY } from './persistence/documents';
 import { selectSettings } from './settings';
 import { selectStations } from './stations';
 import type { RootState } from './store';
@@ -76,6 +77,15 @@ export const selectAlertSubscription = createSelector(
   getAlertSubscription,
 );
 
+/**
+ * True while the subscription derives from defaults that replace an unreadable document. Sending it
+ * would overwrite the user's registration, so that waits until the user changes the subscription.
+ */
+export function selectIsSyncSuspended({ alerts, storageFaults }: RootState): boolean {
+  const hasReadFault = [SETTINGS_KEY, STATIONS_KEY].some((key) => key in storageFaults.readFaults);
+  return hasReadFault && alerts.serverState === 'unknown';
+}
+
 /** True when the switch is on but every station has its alerts off. */
 export function selectAreAlertsMuted(state: RootState): boolean {
   return state.settings.alertsEnabled && selectAlertSubscription(state) === null;
@@ -88,7 +98,7 @@ export function selectAreAlertsBlocked({ settings, alerts }: RootState): boolean
 
 export function selectAlertStatus(state: RootState): AlertStatus {
   const { failure, serverState } = state.alerts;
-  if (failure !== null) return 'unconfirmed';
+  if (failure !== null || selectIsSyncSuspended(state)) return 'unconfirmed';
   if (serverState === 'outdated') return 'pending';
   if (!state.settings.alertsEnabled) return 'off';
   if (selectAreAlertsMuted(state)) return 'muted';

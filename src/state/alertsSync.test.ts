@@ -6,7 +6,9 @@ import { createStations, HOBART, TROMSO } from '@test/fixtures';
 import { selectAlertFailure, selectAlertStatus } from './alerts';
 import { refreshAlerts } from './alertsSync';
 import { dismissNotice, selectNotice } from './notice';
+import { SETTINGS_KEY, STORED_DOCUMENTS } from './persistence/documents';
 import { loadStore } from './persistence/loadStore';
+import { resumeSaving } from './persistence/saveDocuments';
 import { updateSettings } from './settings';
 import { deleteStation, saveStation } from './stations';
 
@@ -153,6 +155,39 @@ describe('stations', () => {
   test('renaming a station sends nothing', async () => {
     await dispatchAction(saveStation({ ...stations[0], name: 'Home' }));
     expect(services.pushGateway.register).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a launch with an unreadable document', () => {
+  const UNREADABLE_DATA = 7;
+
+  beforeEach(() =>
+    launchStore({ ...ENABLED, stations: createStations({ ...HOBART, notify: true }) }),
+  );
+
+  test.each(['settings', 'stations'])(
+    'keeps the registration when it holds the %s',
+    async (name) => {
+      await launchStore({ ...ENABLED, [name]: UNREADABLE_DATA });
+      expect(listRegistrations()).toMatchObject([{ stations: [{ lat: -42.9, lon: 147.3 }] }]);
+    },
+  );
+
+  test('does not report that alerts are off', async () => {
+    await launchStore({ settings: UNREADABLE_DATA });
+    expect(selectAlertStatus(store.getState())).toBe('unconfirmed');
+  });
+
+  test('still sends an opt-out', async () => {
+    await launchStore({ ...ENABLED, stations: UNREADABLE_DATA });
+    await setAlertsEnabled(false);
+    expect(listRegistrations()).toEqual([]);
+  });
+
+  test('sends the default settings once the user accepts them', async () => {
+    await launchStore({ settings: UNREADABLE_DATA });
+    await dispatchAction(resumeSaving(STORED_DOCUMENTS.find(({ key }) => key === SETTINGS_KEY)));
+    expect(listRegistrations()).toEqual([]);
   });
 });
 

@@ -3,8 +3,14 @@ import { createListenerMiddleware, type ThunkDispatch, type UnknownAction } from
 import { sendAlertSubscription } from '@/services/sendAlertSubscription';
 import type { Services } from '@/services/services';
 
-import { alertsSlice, selectAlertSubscription, selectAreAlertsBlocked } from './alerts';
+import {
+  alertsSlice,
+  selectAlertSubscription,
+  selectAreAlertsBlocked,
+  selectIsSyncSuspended,
+} from './alerts';
 import { showNotice } from './notice';
+import { clearReadFault } from './storageFaults';
 import type { AppThunk, RootState } from './store';
 
 const { actions } = alertsSlice;
@@ -12,6 +18,7 @@ const { actions } = alertsSlice;
 /** Sends the current subscription. Calls during a request share one more request after it. */
 export function syncAlerts(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
+    if (selectIsSyncSuspended(getState())) return;
     dispatch(actions.queueSync());
     if (getState().alerts.isSyncing) return;
     const hadFailed = getState().alerts.failure !== null;
@@ -87,6 +94,10 @@ export function createAlertsMiddleware() {
       dispatch(actions.recordSubscriptionChange());
       return dispatch(syncAlerts());
     },
+  });
+  startListening({
+    actionCreator: clearReadFault,
+    effect: (_action, { dispatch }) => dispatch(syncAlerts()),
   });
 
   return middleware;

@@ -4,9 +4,9 @@ import { STORED_DOCUMENTS, type StoredDocument } from '@/state/persistence/docum
 import { resumeSaving, saveDocument } from '@/state/persistence/saveDocuments';
 import { type ReadFault, selectFailedWriteKeys, selectReadFaults } from '@/state/storageFaults';
 
-const READ_FAULT_CAUSES: Record<ReadFault, string> = {
-  unreadable: 'could not be read',
-  newerVersion: 'came from a newer version of Ovalis',
+const READ_FAULT_TEXTS: Record<ReadFault, { cause: string; remedy: string }> = {
+  unreadable: { cause: 'could not be read', remedy: 'Restart Ovalis to try again' },
+  newerVersion: { cause: 'came from a newer version of Ovalis', remedy: 'Update Ovalis' },
 };
 
 /** One banner for each stored document that cannot be read or written. */
@@ -22,9 +22,10 @@ function StorageBanner({ document }: { document: StoredDocument }) {
   const hasWriteFailed = useAppSelector(selectFailedWriteKeys).includes(document.key);
 
   if (readFault) {
+    const { cause, remedy } = READ_FAULT_TEXTS[readFault];
     return (
       <Banner
-        message={`Your saved ${document.label} ${READ_FAULT_CAUSES[readFault]}, so changes are not being saved. Starting afresh keeps a copy of the old data.`}
+        message={`Your saved ${document.label} ${cause}, so changes are not being saved. ${remedy}, or start afresh.`}
         action={{ label: 'Start afresh', onPress: () => void dispatch(resumeSaving(document)) }}
       />
     );

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
-import { advanceTime, openTab, renderApp, setAppState } from '@test/renderApp';
+import { FakeStorage } from '@test/FakeStorage';
+import { advanceTime, openTab, pressControl, renderApp, setAppState } from '@test/renderApp';
 
 test('the forecast refreshes every 15 minutes while the app is active', async () => {
   const { forecastClient } = await renderApp();
@@ -21,6 +22,18 @@ test('the forecast refreshes on return to the foreground', async () => {
   await setAppState('background');
   await setAppState('active');
   expect(forecastClient.fetchKpForecast).toHaveBeenCalledTimes(2);
+});
+
+test('a failed write is repeated on return to the foreground', async () => {
+  const storage = new FakeStorage();
+  storage.isFull = true;
+  await renderApp({ services: { storage } });
+  await openTab('Settings');
+  await pressControl(/^Night vision/, 'switch');
+  await setAppState('background');
+  storage.isFull = false;
+  await setAppState('active');
+  expect(storage.items.get('ovalis/settings')).toMatch('"nightVision":true');
 });
 
 test('times follow a change of the device time zone', async () => {

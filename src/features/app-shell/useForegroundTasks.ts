@@ -7,6 +7,7 @@ import { syncClock } from '@/state/clock';
 import { refreshForecast } from '@/state/forecast';
 import { useAppDispatch } from '@/state/hooks';
 import { locateDeviceSilently } from '@/state/location';
+import { retryFailedWrites } from '@/state/persistence/saveDocuments';
 import { refreshTlesIfDue } from '@/state/satellites';
 
 const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
@@ -20,6 +21,7 @@ export function useForegroundTasks(): void {
   useEffect(() => {
     if (!isAppActive) return;
     const refreshData = () => {
+      dispatch(retryFailedWrites());
       void dispatch(refreshForecast());
       void dispatch(refreshTlesIfDue());
       void dispatch(locateDeviceSilently());

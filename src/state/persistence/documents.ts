@@ -24,11 +24,14 @@ export interface StoredDocument {
   restoreData: (state: RootState, data: unknown, parseRecords: RecordParser) => void;
 }
 
+export const STATIONS_KEY = 'ovalis/stations';
+export const SETTINGS_KEY = 'ovalis/settings';
+
 const fieldsSchema = z.record(z.string(), z.unknown());
 
 export const STORED_DOCUMENTS: readonly StoredDocument[] = [
   {
-    key: 'ovalis/stations',
+    key: STATIONS_KEY,
     label: 'stations',
     selectData: (state) => state.stations.saved,
     restoreData(state, data, parseRecords) {
@@ -37,7 +40,7 @@ export const STORED_DOCUMENTS: readonly StoredDocument[] = [
     },
   },
   {
-    key: 'ovalis/settings',
+    key: SETTINGS_KEY,
     label: 'settings',
     selectData: (state) => state.settings,
     restoreData(state, data, parseRecords) {

@@ -8,6 +8,7 @@ import { type RecordParser, STORED_DOCUMENTS, type StoredDocument } from './docu
 import { envelopeSchema, serializeEnvelope, STORAGE_VERSION } from './envelope';
 import { saveOnChange } from './saveDocuments';
 import { syncClock } from '../clock';
+import { showNotice } from '../notice';
 import { updateSettings } from '../settings';
 import type { ReadFault } from '../storageFaults';
 import { type AppStore, createStore, rootReducer, type RootState } from '../store';
@@ -64,7 +65,10 @@ async function repairDocument(
   try {
     await backUpDocument(services, document.key);
     await services.storage.setItem(document.key, serializeEnvelope(document.selectData(state)));
-    return state;
+    return rootReducer(
+      state,
+      showNotice(`Part of your saved ${document.label} could not be read. The rest is safe.`),
+    );
   } catch {
     return addReadFault(state, document, 'unreadable');
   }

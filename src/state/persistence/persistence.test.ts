@@ -2,14 +2,13 @@ import { FakeStorage } from '@test/FakeStorage';
 import { createFakeServices } from '@test/createFakeServices';
 import { createStations, HOBART, TROMSO } from '@test/fixtures';
 
-import { STORED_DOCUMENTS } from './documents';
+import { SETTINGS_KEY, STORED_DOCUMENTS } from './documents';
 import { loadStore } from './loadStore';
 import { resumeSaving, saveDocument } from './saveDocuments';
 import { selectNotice } from '../notice';
 import { selectSettings, updateSettings } from '../settings';
 import { selectStations } from '../stations';
 
-const SETTINGS_KEY = 'ovalis/settings';
 const settingsDocument = STORED_DOCUMENTS.find(({ key }) => key === SETTINGS_KEY);
 
 const loadStoreFrom = (storage) => loadStore(createFakeServices({ storage }));
@@ -45,6 +44,11 @@ describe('an invalid station', () => {
   test('costs no other station', async () => {
     const store = await loadStoreFrom(new FakeStorage({ stations }));
     expect(selectStations(store.getState())).toEqual([stations[0], stations[2]]);
+  });
+
+  test('is reported', async () => {
+    const store = await loadStoreFrom(new FakeStorage({ stations }));
+    expect(selectNotice(store.getState())).toMatch('Part of your saved stations could not be read');
   });
 
   test('stays in a backup', async () => {

@@ -33,8 +33,19 @@ export function saveDocument({ key, label, selectData }: StoredDocument): AppThu
     const hadFailed = selectFailedWriteKeys(getState()).includes(key);
     if (hasFailed === hadFailed) return;
     dispatch(recordWriteResult({ key, hasFailed }));
-    if (hasFailed)
+    if (hasFailed) {
       dispatch(showNotice(`Could not save your ${label}. Your phone may be out of space.`));
+    }
+  };
+}
+
+/** A change that is only in memory is lost when the system ends the app. */
+export function retryFailedWrites(): AppThunk {
+  return (dispatch, getState) => {
+    const failedKeys = selectFailedWriteKeys(getState());
+    for (const document of STORED_DOCUMENTS) {
+      if (failedKeys.includes(document.key)) void dispatch(saveDocument(document));
+    }
   };
 }
 
