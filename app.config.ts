@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 import path from 'node:path';
 
 import { version } from './package.json';
@@ -11,6 +10,7 @@ const env: Record<string, string | undefined> = process.env;
 
 // Absolute, because dev/ is a second project root that shares this configuration.
 const getIconPath = (fileName: string) => path.join(__dirname, 'assets/icons', fileName);
+const getPluginPath = (fileName: string) => path.join(__dirname, 'plugins', fileName);
 
 const config: ExpoConfig = {
   name: 'Ovalis',
@@ -70,7 +70,11 @@ const config: ExpoConfig = {
         defaultChannel: 'storm-alerts',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The app is in English. A right-to-left phone would mirror its labels but not its charts.
+    ['expo-localization', { supportsRTL: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    getPluginPath('withStorageBackup.ts'),
+    getPluginPath('withoutFirebaseAutoInit.ts'),
     [
       'react-native-maps',
       {
@@ -81,19 +85,9 @@ const config: ExpoConfig = {
   ],
   extra: {
     serverUrl: env.OVALIS_SERVER_URL,
-    hasGoogleMapsKeys: Boolean(env.GOOGLE_MAPS_IOS_KEY && env.GOOGLE_MAPS_ANDROID_KEY),
+    hasIosMapKey: Boolean(env.GOOGLE_MAPS_IOS_KEY),
+    hasAndroidMapKey: Boolean(env.GOOGLE_MAPS_ANDROID_KEY),
   },
 };
 
-/** By default Firebase registers every install with Google at launch, with alerts on or off. */
-const withoutFirebaseAutoInit: ConfigPlugin = (baseConfig) =>
-  withAndroidManifest(baseConfig, (manifestConfig) => {
-    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
-      AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults),
-      'firebase_messaging_auto_init_enabled',
-      'false',
-    );
-    return manifestConfig;
-  });
-
-export default withoutFirebaseAutoInit(config);
+export default config;
