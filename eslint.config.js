@@ -45,7 +45,11 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'server', 'ios', 'android', '**/*.generated.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // Inside dev/, which has its own package.json, the aliases would count as external.
+      'import/internal-regex': '^@(assets|dev|test)?/',
+    },
     rules: {
       // The compiler reports these four, and each parses every imported package again.
       'import/namespace': 'off',

@@ -1,10 +1,10 @@
-import { App } from '@/App';
-import { createHttpServices, NOAA_URL } from '@/services/createHttpServices';
-import type { Services } from '@/services/services';
 import { registerRootComponent } from 'expo';
 import { createElement, lazy } from 'react';
 import { Platform } from 'react-native';
 
+import { App } from '@/App';
+import { createHttpServices, NOAA_URL } from '@/services/createHttpServices';
+import type { Services } from '@/services/services';
 
 const isLive = process.env.EXPO_PUBLIC_DEV_LIVE === '1';
 

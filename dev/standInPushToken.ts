@@ -1,8 +1,8 @@
-import type { PushToken } from '@/services/http/pushGateway';
-import { deviceStorage } from '@/services/keyValueStorage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
+import type { PushToken } from '@/services/http/pushGateway';
+import { deviceStorage } from '@/services/keyValueStorage';
 
 const STORAGE_KEY = 'ovalis-dev/pushToken';
 

@@ -1,10 +1,11 @@
+import { useState } from 'react';
+import { type GestureResponderEvent, Image, Pressable, StyleSheet, View } from 'react-native';
+
 import { Icon } from '@/components/Icon';
 import type { MapPickerProps } from '@/components/NativeViewsContext';
 import { clamp } from '@/domain/math';
 import { useTheme } from '@/theme/ThemeContext';
 import earthImage from '@assets/textures/earth-day.jpg';
-import { useState } from 'react';
-import { type GestureResponderEvent, Image, Pressable, StyleSheet, View } from 'react-native';
 
 const OVERVIEW_CENTER = { lat: 58, lon: -15 };
 const POINTS_PER_DEGREE = { overview: 3, region: 8 };

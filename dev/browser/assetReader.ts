@@ -1,7 +1,7 @@
-import type { AssetReader } from '@/services/assetReader';
 import { Asset } from 'expo-asset';
 import { ImageLoader } from 'three';
 
+import type { AssetReader } from '@/services/assetReader';
 
 // Metro ignores Range headers, so each file is downloaded once and sliced.
 const downloads = new Map<number, Promise<ArrayBuffer>>();

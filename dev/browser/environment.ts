@@ -1,9 +1,10 @@
+import { randomUUID } from 'expo-crypto';
+
 import { systemClock } from '@/services/clock';
 import { deviceHaptics } from '@/services/haptics';
 import { deviceStorage } from '@/services/keyValueStorage';
 import { deviceLocale } from '@/services/locale';
 import { deviceLocator } from '@/services/locator';
-import { randomUUID } from 'expo-crypto';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { WorldMapPicker } from './WorldMapPicker';

@@ -1,8 +1,9 @@
 // npm run dev:storm -- <Kp>
 
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { getStormLevel, MAX_KP } from '@/domain/forecast/kp';
 import { SECOND_MS } from '@/domain/time/duration';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { runCommand } from './runCommand';
 import { SAMPLE_POLL_INTERVAL_SECONDS } from './serverEnvironment';

@@ -1,10 +1,11 @@
 // npm run dev [-- --kp-forecast <path>] [<Expo options>]
-import { parseKpForecast } from '@/domain/forecast/parseKpForecast';
-import type { KpForecastBin } from '@/domain/forecast/types';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { parseKpForecast } from '@/domain/forecast/parseKpForecast';
+import type { KpForecastBin } from '@/domain/forecast/types';
 
 import { assertPortsAreFree } from './assertPortsAreFree';
 import { type DevOptions, parseDevOptions } from './devOptions';

@@ -1,6 +1,7 @@
+import Constants from 'expo-constants';
+
 import { deviceViews } from '@/components/deviceViews';
 import { deviceServices } from '@/services/deviceServices';
-import Constants from 'expo-constants';
 
 import type { DevEnvironment } from '../environment';
 import { DEV_PORTS } from '../ports';

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { KpForecastBin } from '@/domain/forecast/types';
 import { HOUR_MS } from '@/domain/time/duration';
-import { z } from 'zod';
 
 import { createKpSeries, getBinStart, type KpSeries, shiftRecordedBins } from './kpSeries';
 import type { ReceivedPush } from './receivedPush';

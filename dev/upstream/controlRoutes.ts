@@ -1,6 +1,7 @@
-import { kpForecastBinSchema } from '@/domain/forecast/types';
 import { Hono } from 'hono';
 import { z } from 'zod';
+
+import { kpForecastBinSchema } from '@/domain/forecast/types';
 
 import { upstreamModeSchema, type UpstreamState } from './UpstreamState';
 

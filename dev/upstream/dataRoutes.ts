@@ -1,8 +1,9 @@
-import { NOAA_PRODUCT_PATHS } from '@/services/http/forecastClient';
-import { REQUEST_TIMEOUT_MS } from '@/services/http/sendRequest';
 import { type Context, Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { setTimeout as delay } from 'node:timers/promises';
+
+import { NOAA_PRODUCT_PATHS } from '@/services/http/forecastClient';
+import { REQUEST_TIMEOUT_MS } from '@/services/http/sendRequest';
 
 import type { UpstreamState } from './UpstreamState';
 import { createElementSetsResponse } from './celestrakResponses';

@@ -1,8 +1,9 @@
+import fc from 'fast-check';
+
 import { parseKpForecast } from '@/domain/forecast/parseKpForecast';
 import { parseOutlook } from '@/domain/forecast/parseOutlook';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createBins, NOW_MS } from '@test/fixtures';
-import fc from 'fast-check';
 
 import { shiftRecordedBins } from './kpSeries';
 import { createKpForecastResponse, createOutlookResponse } from './noaaResponses';

@@ -1,6 +1,7 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+
 import { getStormLevel, KP_BIN_MS } from '@/domain/forecast/kp';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 import type { KpSeries } from './kpSeries';
 

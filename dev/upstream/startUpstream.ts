@@ -1,9 +1,10 @@
-import type { KpForecastBin } from '@/domain/forecast/types';
 import { getConnInfo } from '@hono/node-server/conninfo';
 import { type ErrorHandler, Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { ipRestriction } from 'hono/ip-restriction';
 import { createServer as createHttp2Server } from 'node:http2';
+
+import type { KpForecastBin } from '@/domain/forecast/types';
 
 import { UpstreamState } from './UpstreamState';
 import { createControlRoutes } from './controlRoutes';
