@@ -6,7 +6,7 @@ import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { radii } from '@/theme/tokens';
 
-import { SELECTION_RING_RADIUS, type SelectionMarker } from './scene/selectionMarker';
+import { ARROW_DIAL_RADIUS, SELECTION_RING_RADIUS, type SelectionMarker } from './scene/selectionMarker';
 
 interface SelectionMarkerViewProps {
   marker: SharedValue<SelectionMarker | null>;
@@ -46,7 +46,7 @@ export function SelectionMarkerView({ marker, hasReticle }: SelectionMarkerViewP
       <Animated.View testID="selection-ring" style={[styles.ring, ringStyle]} />
       <Animated.View testID="selection-arrow" style={[styles.arrow, arrowStyle]}>
         <Svg width={180} height={180} viewBox="-90 -90 180 180">
-          <Circle r={52} fill="none" stroke={colors.accent} strokeOpacity={0.45} />
+          <Circle r={ARROW_DIAL_RADIUS} fill="none" stroke={colors.accent} strokeOpacity={0.45} />
           <Path
             d="M-26 -45A52 52 0 0 1 26 -45"
             fill="none"

@@ -38,7 +38,7 @@ export function SkyFooter({ observer, timeline, sendEvent, ...cardProps }: SkyFo
             onToggleSlider={() => setIsSliderOpen(!isSliderOpen)}
           />
         </View>
-        {selection && (
+        {selection && !isSliderOpen && (
           <>
             <IconButton
               icon="locate"

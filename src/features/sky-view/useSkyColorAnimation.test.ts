@@ -3,7 +3,8 @@ import { act, renderHook } from '@testing-library/react-native';
 import { useSkyColorAnimation } from './useSkyColorAnimation';
 
 test('a jump from day to night passes through twilight', async () => {
-  jest.useFakeTimers();
+  // Reanimated compares frame timestamps with performance.now(), which starts at 0.
+  jest.useFakeTimers({ now: 0 });
   const elevationsDeg = [];
   const recordElevation = (elevationDeg) => elevationsDeg.push(elevationDeg);
   const { rerender } = renderHook(

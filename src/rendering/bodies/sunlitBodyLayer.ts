@@ -1,3 +1,9 @@
+import { Vector3 } from 'three';
+
+import { getJ2000ToBodyFixedMatrix } from '@/domain/astronomy/bodyOrientation';
+import type { Planet } from '@/domain/astronomy/celestialBody';
+import { rotateVector, type RotationMatrix } from '@/domain/astronomy/frames';
+import type { Vector } from '@/domain/geo/vector';
 import jupiterMap from '@assets/textures/jupiter.jpg';
 import marsMap from '@assets/textures/mars.jpg';
 import mercuryMap from '@assets/textures/mercury.jpg';
@@ -6,12 +12,7 @@ import neptuneMap from '@assets/textures/neptune.jpg';
 import saturnMap from '@assets/textures/saturn.jpg';
 import uranusMap from '@assets/textures/uranus.jpg';
 import venusMap from '@assets/textures/venus.jpg';
-import { Vector3 } from 'three';
 
-import { getJ2000ToBodyFixedMatrix } from '@/domain/astronomy/bodyOrientation';
-import type { Planet } from '@/domain/astronomy/celestialBody';
-import { rotateVector, type RotationMatrix } from '@/domain/astronomy/frames';
-import type { Vector } from '@/domain/geo/vector';
 
 import { createSaturnRings } from './saturnRings';
 import { createSphereMesh } from './sphereMesh';

@@ -26,7 +26,7 @@ export const SAMPLE_EQUIRECTANGULAR_GLSL = /* glsl */ `
   vec3 sampleEquirectangular(sampler2D map, vec3 direction) {
     vec2 angles = vec2(atan(direction.y, direction.x), asin(clamp(direction.z, -1.0, 1.0)));
     vec2 coordinates = degrees(angles) / vec2(360.0, 180.0) + 0.5;
-    // The jump of 1 at longitude 180° would select the smallest mipmap and draw a seam.
+    // The jump of 1 at the antimeridian would select the smallest mipmap and draw a seam.
     vec2 xGradient = dFdx(coordinates);
     vec2 yGradient = dFdy(coordinates);
     return textureGrad(map, coordinates, xGradient - round(xGradient), yGradient - round(yGradient)).rgb;

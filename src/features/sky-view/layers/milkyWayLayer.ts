@@ -1,4 +1,3 @@
-import milkyWayMap from '@assets/textures/milky-way.jpg';
 import { MathUtils } from 'three';
 
 import {
@@ -8,6 +7,7 @@ import {
   setObjectRotation,
 } from '@/rendering/layers/celestialSphere';
 import type { RenderContext } from '@/rendering/types';
+import milkyWayMap from '@assets/textures/milky-way.jpg';
 
 import { createSkyQuad } from './skyQuad';
 import type { SkyLayer } from '../scene/types';

@@ -1,7 +1,3 @@
-import level0File from '@assets/stars/tycho2-level-0.bin';
-import level1File from '@assets/stars/tycho2-level-1.bin';
-import level2File from '@assets/stars/tycho2-level-2.bin';
-import level3File from '@assets/stars/tycho2-level-3.bin';
 import { BufferAttribute, BufferGeometry, Group, type Material, Points, Vector3 } from 'three';
 
 import { DEFAULT_COLOR_INDEX } from '@/domain/stars/brightStars';
@@ -16,6 +12,10 @@ import {
 } from '@/rendering/layers/celestialSphere';
 import { DRAW_STAR_GLSL, STAR_FRAGMENT_SHADER } from '@/rendering/layers/starShader';
 import type { RenderContext } from '@/rendering/types';
+import level0File from '@assets/stars/tycho2-level-0.bin';
+import level1File from '@assets/stars/tycho2-level-1.bin';
+import level2File from '@assets/stars/tycho2-level-2.bin';
+import level3File from '@assets/stars/tycho2-level-3.bin';
 
 import { StarTileCache } from './StarTileCache';
 import type { SkyLayer } from '../scene/types';

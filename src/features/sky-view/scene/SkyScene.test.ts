@@ -1,6 +1,9 @@
+import { createSatellites } from '@/domain/satellites/satellite';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { searchSky } from '@/domain/stars/searchSky';
 import { createSkySession } from '@test/createSkySession';
+import { findDrawCalls } from '@test/drawCalls';
+import { BLUFFTON, ISS_TLE } from '@test/elementSets';
 import { HOBART } from '@test/fixtures';
 
 const BRIGHT_STAR_COUNT = 9110;
@@ -93,6 +96,43 @@ describe('the selection marker', () => {
 
   test('a tracked star below the horizon shows through the ground', async () => {
     expect(findLabelAnchor(await trackObject('Canopus'), 'Canopus').y).toBeCloseTo(844 / 2);
+  });
+});
+
+describe('satellites', () => {
+  async function trackStation(layers) {
+    // A culmination in the example that `ISS_TLE` comes from.
+    const timeMs = Date.parse('2014-01-23T06:26:58Z');
+    const satellites = createSatellites([ISS_TLE], timeMs);
+    const selection = { kind: 'satellite', satellite: satellites[0] };
+    const sky = await trackObject('', { observer: BLUFFTON, timeMs, satellites, selection, layers });
+    await zoomTo(sky, 2);
+    return sky.session.view;
+  }
+
+  test('the laser picks the ISS during a pass', async () => {
+    const view = await trackStation(DEFAULT_SETTINGS.layers);
+    expect(view.pickAtCenter().satellite.name).toBe('ISS (ZARYA)');
+  });
+
+  test('with the layer off, no satellite is picked', async () => {
+    const view = await trackStation({ ...DEFAULT_SETTINGS.layers, satellites: false });
+    expect(view.pickAtCenter().kind).not.toBe('satellite');
+  });
+});
+
+describe('the aurora', () => {
+  const layers = { ...DEFAULT_SETTINGS.layers, kpBoundary: false, cusp: false };
+
+  test.each([
+    ['is drawn for a forecast', {}, true],
+    ['is not drawn without a forecast', { aurora: null }, false],
+    ['keeps its glow with every model off, while there is a chance', { layers }, true],
+    ['has no glow when there is no chance', { layers, aurora: { kp: 5, chance: 'none' } }, false],
+  ])('%s', (_behavior, input, isDrawn) => {
+    const { gl, drawFrame } = createSkySession(input);
+    drawFrame();
+    expect(findDrawCalls(gl, 'uOvalProfile').length > 0).toBe(isDrawn);
   });
 });
 

@@ -1,11 +1,15 @@
 import { type Camera, Vector3 } from 'three';
 
+import { toRadians } from '@/domain/geo/angles';
+import { getAngleBetween } from '@/domain/geo/vector';
 import { containsPoint, type ScreenPoint, type ScreenRect } from '@/rendering/labels/screenSpace';
 
 import type { SkyFrame } from './types';
 import { getDrawnRadiusRad } from '../model/skyBodies';
 
 export const SELECTION_RING_RADIUS = 19;
+/** An object within this circle counts as found, even where the controls reach the centre. */
+export const ARROW_DIAL_RADIUS = 52;
 /** A larger disc needs no ring to stand out. */
 const MAX_RINGED_DISC_RADIUS = 7;
 
@@ -24,7 +28,9 @@ export function getSelectionMarker(
   if (!selection || !selectionDirection) return null;
 
   const point = frame.projectDirection(selectionDirection);
-  if (!point || !containsPoint(bounds, point)) {
+  const offsetRad = toRadians(getAngleBetween(frame.viewDirection, selectionDirection));
+  const isCentered = offsetRad < ARROW_DIAL_RADIUS * radiansPerPoint;
+  if (!point || !(isCentered || containsPoint(bounds, point))) {
     // The camera's frame gives the shortest turn, also to an object behind the user.
     const { x, y } = new Vector3(...selectionDirection).transformDirection(
       camera.matrixWorldInverse,

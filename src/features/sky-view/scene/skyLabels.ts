@@ -37,6 +37,8 @@ const PRIORITIES = {
 };
 /** A star is named once it is this much brighter than the faintest one drawn. */
 const STAR_LABEL_MAGNITUDE_MARGIN = 4.85;
+/** The brightest stars need a smaller margin, so that they are named as they come out at dusk. */
+const BRIGHT_STAR_LABEL = { maxMagnitude: 1.65, magnitudeMargin: 2 };
 const COMPASS_POINT_OFFSET = 26;
 const POINT_ANCHOR_RADIUS = 6;
 const SELECTED_ANCHOR_RADIUS = SELECTION_RING_RADIUS + 2;
@@ -116,7 +118,7 @@ export function createLabelLister(): (frame: SkyFrame) => Label[] {
     const { layers, selection } = frame.input;
     if (!layers.stars) return [];
     const isInView = createViewTest(frame);
-    const maxMagnitude = frame.limitingMagnitude - STAR_LABEL_MAGNITUDE_MARGIN;
+    const maxMagnitude = Math.max(frame.limitingMagnitude - STAR_LABEL_MAGNITUDE_MARGIN, Math.min(frame.limitingMagnitude - BRIGHT_STAR_LABEL.magnitudeMargin, BRIGHT_STAR_LABEL.maxMagnitude));
     const selectedHr = selection?.kind === 'star' ? selection.star.hr : null;
     return stars
       .filter(
