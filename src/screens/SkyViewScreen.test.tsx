@@ -85,6 +85,25 @@ test('a tap selects the star under it', async () => {
   expect(screen.getByRole('button', { name: /Capella/ })).toBeVisible();
 });
 
+test('the card opens Object Detail', async () => {
+  await openSkyView();
+  await findObject('Vega');
+  await pressControl('Vega');
+  expect(screen.getByRole('link', { name: /^More at/ })).toBeVisible();
+});
+
+test('the object in the route’s parameters is tracked', async () => {
+  await openSkyView();
+  await findObject('Vega');
+  await dragSky(600);
+  await pressControl('Vega');
+  await pressControl('Find in Sky View');
+  await advanceTime(100);
+  expect(screen.getByTestId('selection-ring', { includeHiddenElements: true })).toHaveAnimatedStyle(
+    { opacity: 1 },
+  );
+});
+
 test('a search without a match says what to try', async () => {
   await openSkyView();
   await typeQuery('Krypton');

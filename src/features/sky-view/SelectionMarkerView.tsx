@@ -6,7 +6,11 @@ import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { radii } from '@/theme/tokens';
 
-import { ARROW_DIAL_RADIUS, SELECTION_RING_RADIUS, type SelectionMarker } from './scene/selectionMarker';
+import {
+  ARROW_DIAL_RADIUS,
+  SELECTION_RING_RADIUS,
+  type SelectionMarker,
+} from './scene/selectionMarker';
 
 interface SelectionMarkerViewProps {
   marker: SharedValue<SelectionMarker | null>;

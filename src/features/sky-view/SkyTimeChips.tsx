@@ -1,6 +1,4 @@
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { ChipButton } from '@/components/ChipButton';
 import { getSunElevation } from '@/domain/astronomy/sun';
 import type { Observer } from '@/domain/stations/station';
 import { isTooBrightForAurora } from '@/domain/tonight/chance';
@@ -9,9 +7,6 @@ import type { Timeline } from '@/features/timeline/useTimeline';
 import { selectNowMs } from '@/state/clock';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { showNotice } from '@/state/notice';
-import { createThemedStyles } from '@/theme/ThemeContext';
-import { addOpacity } from '@/theme/colors';
-import { radii, spacing } from '@/theme/tokens';
 
 import { findDarkSkyStep } from './model/darkSkyStep';
 
@@ -29,7 +24,6 @@ export function SkyTimeChips({
   isSliderOpen,
   onToggleSlider,
 }: SkyTimeChipsProps) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const nowMs = useAppSelector(selectNowMs);
   const { formatTime, formatWeekday, formatZoneName } = useTimeFormatter(observer.timeZone);
@@ -48,40 +42,22 @@ export function SkyTimeChips({
 
   return (
     <>
-      <Touchable
+      <ChipButton
         aria-label={`${timeText}. Change time`}
         aria-expanded={isSliderOpen}
-        style={styles.chip}
+        icon="time"
+        label={timeText}
+        trailingIcon={isSliderOpen ? 'chevron-down' : 'chevron-up'}
         onPress={onToggleSlider}
-      >
-        <Icon name="time" size={15} color="accent" />
-        <AppText variant="label" style={styles.text}>
-          {timeText}
-        </AppText>
-        <Icon name={isSliderOpen ? 'chevron-down' : 'chevron-up'} size={14} color="textSecondary" />
-      </Touchable>
+      />
       {isTooBrightForAurora(getSunElevation(observer, timeMs)) && (
-        <Touchable aria-label="Show tonight’s sky" style={styles.chip} onPress={showDarkSky}>
-          <Icon name="moon" size={15} color="accent" />
-          <AppText variant="label" style={styles.text}>
-            Tonight
-          </AppText>
-        </Touchable>
+        <ChipButton
+          aria-label="Show tonight’s sky"
+          icon="moon"
+          label="Tonight"
+          onPress={showDarkSky}
+        />
       )}
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderColor: addOpacity(colors.accent, 0.34),
-    backgroundColor: addOpacity(colors.surface, 0.85),
-  },
-  text: { fontSize: 14 },
-}));

@@ -13,7 +13,6 @@ import saturnMap from '@assets/textures/saturn.jpg';
 import uranusMap from '@assets/textures/uranus.jpg';
 import venusMap from '@assets/textures/venus.jpg';
 
-
 import { createSaturnRings } from './saturnRings';
 import { createSphereMesh } from './sphereMesh';
 import { SAMPLE_EQUIRECTANGULAR_GLSL, setObjectRotation } from '../layers/celestialSphere';

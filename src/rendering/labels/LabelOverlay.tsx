@@ -84,7 +84,17 @@ function LabelView({ slot, fontScale }: { slot: LabelSlot; fontScale: number }) 
 
 const useStyles = createThemedStyles((colors) => ({
   overlay: { pointerEvents: 'none', overflow: 'hidden' },
-  label: { position: 'absolute', top: 0, left: 0, padding: 0, textAlign: 'center' },
+  label: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    padding: 0,
+    textAlign: 'center',
+    // Keeps the text legible over the aurora and the Milky Way.
+    textShadowColor: colors.background,
+    textShadowOffset: { width: 0, height: 1 },
+    textShadowRadius: 3,
+  },
   system: { fontWeight: '600' },
   display: { fontFamily: fontFamilies.display },
   background: { borderRadius: radii.full, backgroundColor: addOpacity(colors.background, 0.72) },

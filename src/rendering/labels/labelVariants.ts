@@ -20,7 +20,7 @@ export const LABEL_STYLES: Record<LabelVariant, LabelStyle> = {
     hasBackground: true,
   },
   body: { font: 'system', fontSize: 12, letterSpacing: 0, color: 'accentHighlight' },
-  star: { font: 'system', fontSize: 11, letterSpacing: 0, color: 'textSecondary' },
+  star: { font: 'system', fontSize: 11, letterSpacing: 0, color: 'moon' },
   satellite: { font: 'system', fontSize: 10, letterSpacing: 0, color: 'info', hasBackground: true },
   rocket: { font: 'system', fontSize: 10, letterSpacing: 0, color: 'rocket', hasBackground: true },
   constellation: { font: 'display', fontSize: 12, letterSpacing: 2, color: 'accent' },

@@ -1,6 +1,7 @@
-import { BackSide, Color, CylinderGeometry, Group, Mesh, Vector3 } from 'three';
+import { BackSide, Color, CylinderGeometry, Group, MathUtils, Mesh, Vector3 } from 'three';
 
 import { rotateVector } from '@/domain/astronomy/frames';
+import { lerp } from '@/domain/math';
 import { createMaterial } from '@/rendering/createMaterial';
 import { setFixedRenderOrder } from '@/rendering/layers/celestialSphere';
 import type { RenderContext } from '@/rendering/types';
@@ -40,10 +41,12 @@ export function createAtmosphereLayer(context: RenderContext): SkyLayer {
       setFixedRenderOrder(sky, RENDER_ORDER.atmosphere),
       setFixedRenderOrder(hills, RENDER_ORDER.hills),
     ),
-    update({ lighting, j2000ToWorld, bodies, groundTransparency }) {
-      uniforms.uZenithColor.value = lighting.zenithColor;
-      uniforms.uHorizonColor.value = lighting.horizonColor;
-      uniforms.uGlowColor.value = lighting.glowColor;
+    update({ lighting, j2000ToWorld, bodies, groundTransparency, starView }) {
+      // As in a telescope, the sky darkens at high zoom. It would wash out the Sun and the Moon.
+      const exposure = lerp(0.15, 1, MathUtils.smoothstep(starView.fieldOfViewDeg, 2, 14));
+      uniforms.uZenithColor.value.copy(lighting.zenithColor).multiplyScalar(exposure);
+      uniforms.uHorizonColor.value.copy(lighting.horizonColor).multiplyScalar(exposure);
+      uniforms.uGlowColor.value.copy(lighting.glowColor).multiplyScalar(exposure);
       uniforms.uSunDirection.value.set(...rotateVector(j2000ToWorld, bodies.sun.direction));
       uniforms.uGroundTransparency.value = groundTransparency;
     },

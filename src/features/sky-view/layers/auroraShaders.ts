@@ -71,7 +71,7 @@ export const CURTAIN_SHADERS = {
         + 0.14 * getWave(mltHours, 401.0, 0.003);
       // Rays follow the magnetic field, which leans towards the equator.
       cgmLat -= 0.42 * height;
-      float foldedMltHours = mltHours + 0.17 * getWave(mltHours, 131.0, 0.003);
+      float foldedMltHours = mltHours + 0.12 * getWave(mltHours, 131.0, 0.003);
       return getWorldPositionKm(cgmLat, foldedMltHours, float(${AURORA_ALTITUDE_KM}) + mix(-14.0, 210.0, height));
     }
 
@@ -105,7 +105,7 @@ export const CURTAIN_SHADERS = {
       float upperEmission = 0.55 * rays * smoothstep(0.1, 0.5, vHeight);
       // An oblique sheet is brighter. Fading it when edge-on softens the outline of each fold.
       float viewCosine = abs(dot(normalize(vNormal), direction));
-      float thickness = smoothstep(0.0, 0.4, viewCosine) / (viewCosine + 0.3);
+      float thickness = smoothstep(0.0, 0.55, viewCosine) / (viewCosine + 0.3);
       vec3 color = uColor * uColor * 2.0 * lowerEmission + UPPER_COLOR * upperEmission;
       drawFragment(color * lowerBorder * (1.0 - smoothstep(0.2, 1.0, vHeight)) * thickness, direction);
     }

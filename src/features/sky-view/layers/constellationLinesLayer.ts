@@ -56,7 +56,8 @@ const FRAGMENT_SHADER = /* glsl */ `
     float distancePixels = abs(vSide) / length(vec2(dFdx(vSide), dFdy(vSide)));
     float halfWidthPixels = max(mix(0.42, 0.75, vHighlight) * uPixelRatio, 0.5);
     float coverage = clamp(halfWidthPixels - distancePixels + 0.5, 0.0, 1.0);
-    float starGap = smoothstep(4.0, 7.0, min(vEndDistances.x, vEndDistances.y));
+    float gapPoints = min(6.0, 0.2 * (vEndDistances.x + vEndDistances.y));
+    float starGap = smoothstep(0.6 * gapPoints, gapPoints, min(vEndDistances.x, vEndDistances.y));
     float opacity = mix(uOpacity, 1.0, vHighlight) * coverage * starGap;
     gl_FragColor = vec4(applyNightVision(uColor * opacity), 1.0);
   }

@@ -37,7 +37,7 @@ export function createMilkyWayLayer(context: RenderContext): SkyLayer {
     object: markAsBackground(quad),
     update({ input, j2000ToWorld, lighting, starView }) {
       // At high zoom the map is blurred, and the catalogue's stars take its place.
-      const zoomOpacity = MathUtils.smoothstep(starView.fieldOfViewDeg, 5, 45);
+      const zoomOpacity = MathUtils.smoothstep(starView.fieldOfViewDeg, 3, 58);
       uniforms.uOpacity.value = 0.7 * lighting.darkness ** 2 * zoomOpacity;
       quad.visible = input.layers.stars && uniforms.uOpacity.value > 0;
       setObjectRotation(quad, j2000ToWorld);

@@ -69,6 +69,7 @@ function describeBody(body: CelestialBody, timeMs: number): CardText {
   return {
     overline: `${body === 'sun' ? 'Our star' : 'Planet'} in ${name}`,
     title: getBodyName(body),
-    detail: `Magnitude ${formatNumber(magnitude, 1)}`,
+    detail:
+      body === 'sun' ? 'Never look straight at it' : `Magnitude ${formatNumber(magnitude, 1)}`,
   };
 }

@@ -105,7 +105,13 @@ describe('satellites', () => {
     const timeMs = Date.parse('2014-01-23T06:26:58Z');
     const satellites = createSatellites([ISS_TLE], timeMs);
     const selection = { kind: 'satellite', satellite: satellites[0] };
-    const sky = await trackObject('', { observer: BLUFFTON, timeMs, satellites, selection, layers });
+    const sky = await trackObject('', {
+      observer: BLUFFTON,
+      timeMs,
+      satellites,
+      selection,
+      layers,
+    });
     await zoomTo(sky, 2);
     return sky.session.view;
   }

@@ -118,7 +118,13 @@ export function createLabelLister(): (frame: SkyFrame) => Label[] {
     const { layers, selection } = frame.input;
     if (!layers.stars) return [];
     const isInView = createViewTest(frame);
-    const maxMagnitude = Math.max(frame.limitingMagnitude - STAR_LABEL_MAGNITUDE_MARGIN, Math.min(frame.limitingMagnitude - BRIGHT_STAR_LABEL.magnitudeMargin, BRIGHT_STAR_LABEL.maxMagnitude));
+    const maxMagnitude = Math.max(
+      frame.limitingMagnitude - STAR_LABEL_MAGNITUDE_MARGIN,
+      Math.min(
+        frame.limitingMagnitude - BRIGHT_STAR_LABEL.magnitudeMargin,
+        BRIGHT_STAR_LABEL.maxMagnitude,
+      ),
+    );
     const selectedHr = selection?.kind === 'star' ? selection.star.hr : null;
     return stars
       .filter(
