@@ -5,7 +5,7 @@ import { getCameraPosition, listShownLabels } from '../drawnGlobe';
 import { ISS_TLE } from '../elementSets';
 import { fileAssetReader } from '../fileAssetReader';
 import { createStations, TROMSO } from '../fixtures';
-import { drawFrames, pinchGlobe, tapGlobe } from '../globeControls';
+import { drawFrames, moveSlider, pinchGlobe, tapGlobe } from '../globeControls';
 import { advanceTime, attachGlContext, pressControl, renderApp } from '../renderApp';
 
 /** The ISS is over Europe, on the side of the Earth that the camera faces. */
@@ -87,6 +87,15 @@ test('the seven planet textures load only once the planets are in view', async (
   const initialCount = assetReader.loadImage.mock.calls.length;
   await zoomOutTo(500);
   expect(assetReader.loadImage.mock.calls.length - initialCount).toBeGreaterThanOrEqual(7);
+});
+
+test('moving the time slider leaks no GL object', async () => {
+  const { gl } = await openGlobe();
+  await zoomOutTo(500);
+  const objectCount = gl.liveObjects.size;
+  await moveSlider('Forecast time', 1);
+  await moveSlider('Forecast time', 2);
+  expect(gl.liveObjects.size).toBe(objectCount);
 });
 
 test('the Satellites toggle hides the satellites and keeps the planets', async () => {

@@ -6,7 +6,7 @@ import { toDegrees } from '../geo/angles';
 import type { GeoPosition, HorizontalPosition } from '../geo/position';
 import { convertToUnitVector, getAngleBetween, type Vector } from '../geo/vector';
 import { lerp } from '../math';
-import { DAY_MS, SECOND_MS } from '../time/duration';
+import { DAY_MS, SECOND_MS, type TimeRange } from '../time/duration';
 
 export const PASS_SEARCH_DAYS = 3;
 
@@ -135,4 +135,16 @@ export function findNextPass(
   const points = sampleTrack(track, first.timeMs, endMs);
   const visibility = getVisibility(observer, points);
   return { kind: 'pass', rise, peak: findPeak(track, points), set, visibility };
+}
+
+/** The first `visible` pass that peaks within `range`, or null. */
+export function findVisiblePass(
+  satellite: Satellite,
+  observer: GeoPosition,
+  { startMs, endMs }: TimeRange,
+): SatellitePass | null {
+  const pass = findNextPass(satellite, observer, startMs);
+  if (pass.kind !== 'pass' || pass.peak.timeMs > endMs) return null;
+  if (pass.visibility === 'visible') return pass;
+  return pass.set && findVisiblePass(satellite, observer, { startMs: pass.set.timeMs, endMs });
 }

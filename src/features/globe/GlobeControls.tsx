@@ -38,8 +38,8 @@ export const GlobeControls = memo(function GlobeControls({ camera }: { camera: O
         <View style={styles.badges}>
           <ForecastBadges />
           <EpochChip />
+          <SpaceNotes isSpaceInView={isSpaceInView} />
         </View>
-        <SpaceNotes isSpaceInView={isSpaceInView} />
         <Legend />
       </View>
       <View style={styles.buttons}>

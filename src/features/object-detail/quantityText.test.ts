@@ -3,6 +3,7 @@ import {
   formatDuration,
   formatLongDistance,
   formatRightAscension,
+  formatRoughDistance,
   formatStarColor,
 } from './quantityText';
 
@@ -35,6 +36,10 @@ test.each([
   [149_597_871, 'imperial', '93.0 million mi'],
 ])('%d km in %s units reads %s', (distanceKm, units, expected) => {
   expect(formatLongDistance(distanceKm, units)).toBe(expected);
+});
+
+test('an estimated distance has two significant digits in the user’s units', () => {
+  expect(formatRoughDistance(1040, 'imperial')).toBe('about 650 mi');
 });
 
 test.each([

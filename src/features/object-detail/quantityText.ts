@@ -51,6 +51,12 @@ export function formatLongDistance(distanceKm: number, units: Units): string {
   return `${formatNumber(value / MILLION, 1)} million ${unit}`;
 }
 
+/** Two significant digits, for example "about 650 mi". */
+export function formatRoughDistance(distanceKm: number, units: Units): string {
+  const { value, unit } = convertDistance(distanceKm, units);
+  return `about ${formatNumber(Number(value.toPrecision(2)))} ${unit}`;
+}
+
 /** For example "7.66 km/s". */
 export function formatSpeed(speedKmPerS: number, units: Units): string {
   const { value, unit } = convertDistance(speedKmPerS, units);

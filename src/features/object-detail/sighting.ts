@@ -11,13 +11,15 @@ import { formatAzimuth } from '@/domain/geo/format';
 import type { GeoPosition } from '@/domain/geo/position';
 import {
   findNextPass,
+  findVisiblePass,
   PASS_SEARCH_DAYS,
   type PassPoint,
   type PassVisibility,
+  type SatellitePass,
 } from '@/domain/satellites/passes';
 import type { Satellite } from '@/domain/satellites/satellite';
 import { addDays, getCalendarDate } from '@/domain/time/calendar';
-import { HOUR_MS } from '@/domain/time/duration';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import type { TimeFormatter } from '@/domain/time/timeFormatter';
 
 /** Longer than a lunar day, so that the Moon's next transit is always within it. */
@@ -99,6 +101,16 @@ export function predictRiseAndSet(target: SkyTarget, query: SightingQuery): Sigh
   };
 }
 
+function formatVisibility(satellite: Satellite, pass: SatellitePass, query: SightingQuery): string {
+  const text = VISIBILITY_TEXTS[pass.visibility];
+  if (pass.visibility === 'visible' || !pass.set) return text;
+  const range = { startMs: pass.set.timeMs, endMs: query.nowMs + DAY_MS };
+  const peak = findVisiblePass(satellite, query.observer, range)?.peak;
+  return peak
+    ? `${text} A visible pass follows ${formatEventTime(peak.timeMs, query)}, ${formatElevation(peak.elevationDeg)}.`
+    : `${text} No pass is visible in the next 24 hours.`;
+}
+
 export function predictPass(satellite: Satellite, query: SightingQuery): Sighting {
   const pass = findNextPass(satellite, query.observer, query.nowMs);
   if (pass.kind !== 'pass') {
@@ -111,7 +123,7 @@ export function predictPass(satellite: Satellite, query: SightingQuery): Sightin
   }
   return {
     headline: pass.rise ? `Rises ${formatEventTime(pass.rise.timeMs, query)}` : 'Passing now',
-    detail: VISIBILITY_TEXTS[pass.visibility],
+    detail: formatVisibility(satellite, pass, query),
     events: (['rise', 'peak', 'set'] as const).flatMap((kind) => {
       const point = pass[kind];
       return point ? createEvent(kind, point) : [];

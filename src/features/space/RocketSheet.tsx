@@ -24,7 +24,7 @@ export function RocketSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       title="Sounding rockets"
-      subtitle="The launches and heights are real. The arcs are approximate."
+      subtitle="Real launches, with approximate arcs"
       height="60%"
       onClose={onClose}
     >

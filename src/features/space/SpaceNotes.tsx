@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
@@ -7,7 +6,6 @@ import { useSatellites } from '@/features/satellites/useSatellites';
 import { useTleRetryAction } from '@/features/satellites/useTleRetryAction';
 import { useAppSelector } from '@/state/hooks';
 import { selectLayers } from '@/state/settings';
-import { spacing } from '@/theme/tokens';
 
 import { RocketSheet } from './RocketSheet';
 
@@ -18,9 +16,7 @@ export function SpaceNotes({ isSpaceInView }: { isSpaceInView: boolean }) {
   return (
     <>
       {layers.satellites && <MissingSatellitesChip />}
-      <View style={styles.note}>
-        <Pill icon="planet-outline" color="textSecondary" label="Not to scale" />
-      </View>
+      <Pill icon="planet-outline" color="textSecondary" label="Not to scale" />
     </>
   );
 }
@@ -48,5 +44,3 @@ function MissingSatellitesChip() {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingVertical: spacing.xs, pointerEvents: 'none' } });

@@ -27,6 +27,11 @@ interface SunlitBodyInput {
   sunDirection: Vector;
 }
 
+interface SunlitBodyLayer extends Layer<SunlitBodyInput> {
+  /** Changes the light alone, which is much cheaper than `update`. */
+  setSunDirection: (sunDirection: Vector) => void;
+}
+
 const SURFACE_MAPS: Record<SunlitBody, number> = {
   moon: moonMap,
   mercury: mercuryMap,
@@ -56,10 +61,7 @@ const SURFACE_GLSL = /* glsl */ `
  * The Moon or a planet with radius 1, in its true orientation. The caller sets the position and
  * scale of `object`. The texture loads when the body is first drawn.
  */
-export function createSunlitBodyLayer(
-  context: RenderContext,
-  body: SunlitBody,
-): Layer<SunlitBodyInput> {
+export function createSunlitBodyLayer(context: RenderContext, body: SunlitBody): SunlitBodyLayer {
   const uSunDirection = { value: new Vector3() };
   const mesh = createSphereMesh(context, SURFACE_GLSL, { uSunDirection });
   mesh.onBeforeRender = () => {
@@ -67,16 +69,21 @@ export function createSunlitBodyLayer(
   };
   if (body === 'saturn') mesh.add(createSaturnRings(context, uSunDirection));
 
+  function setSunDirection(sunDirection: Vector): void {
+    uSunDirection.value
+      .set(...sunDirection)
+      .normalize()
+      .applyQuaternion(mesh.quaternion.clone().invert());
+  }
+
   return {
     object: mesh,
+    setSunDirection,
     update({ timeMs, j2000ToWorld, sunDirection }) {
       const j2000ToBody = getJ2000ToBodyFixedMatrix(body, timeMs);
       const [x, y, z] = j2000ToWorld.map((worldAxis) => rotateVector(j2000ToBody, worldAxis));
       setObjectRotation(mesh, [x, y, z]);
-      uSunDirection.value
-        .set(...sunDirection)
-        .normalize()
-        .applyQuaternion(mesh.quaternion.clone().invert());
+      setSunDirection(sunDirection);
     },
   };
 }

@@ -13,6 +13,8 @@ import type { Units } from '@/domain/settings/settings';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
+import { formatRoughDistance } from '../quantityText';
+
 // In view box units.
 const WIDTH = 320;
 const HEIGHT = 190;
@@ -41,7 +43,7 @@ export function AltitudeProfile({ rocket, units }: AltitudeProfileProps) {
   ];
   const arc = points.flatMap((point) => [getX(getDistanceKm(site, point)), getY(point.altKm)]);
   const apogeeText = formatDistance(apogeeKm, units);
-  const rangeText = `about ${formatDistance(modelled.rangeKm, units)} away`;
+  const rangeText = `${formatRoughDistance(modelled.rangeKm, units)} away`;
 
   return (
     <Card>

@@ -125,6 +125,14 @@ test('satellites are not propagated below 20 radii', () => {
   expect(satellites[0].record.t).toBeCloseTo(0);
 });
 
+test('the ISS can be tapped on its orbit while the Earth hides it', () => {
+  const timeMs = Date.parse('2014-01-23T11:18:07Z');
+  const antipode = { lat: -50.24, lon: 93.61 };
+  const satellites = createSatellites([ISS_TLE], timeMs);
+  const scene = drawScene({ distance: 21, position: antipode, satellites, timeMs });
+  expect(Math.hypot(...findTarget(scene, ISS_TLE.name).position)).toBeCloseTo(1.065, 2);
+});
+
 test('a satellite that has decayed by the slider’s time hides no other', () => {
   const satellites = [DECAYING_TLE, GEOSYNCHRONOUS_TLE].flatMap((tle) =>
     createSatellites([tle], tle.epochUtc),

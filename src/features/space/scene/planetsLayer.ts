@@ -26,13 +26,15 @@ export function createPlanetsLayer(context: RenderContext): SpaceLayer {
 
   return {
     object: new Group().add(orbits.object, ...planets.map(({ object }) => object)),
-    update({ timeMs, j2000ToWorld }) {
+    update(input) {
+      const { timeMs, j2000ToWorld } = input;
       const earthState = getCompressedState('earth', timeMs);
       const planetStates = PLANETS.map((planet) => getCompressedState(planet, timeMs));
       const convertToWorld = (position: Vector) =>
         rotateVector(j2000ToWorld, subtractVectors(position, earthState.position));
       sunPosition = convertToWorld([0, 0, 0]);
       positions = planetStates.map(({ position }) => convertToWorld(position));
+      planets.forEach((planet) => planet.update(input));
 
       const states = [earthState, ...planetStates];
       orbits.object.position.set(...sunPosition);
@@ -43,12 +45,11 @@ export function createPlanetsLayer(context: RenderContext): SpaceLayer {
         opacities: Float32Array.of(EARTH_ORBIT_OPACITY, ...PLANETS.map(() => PLANET_ORBIT_OPACITY)),
       });
     },
-    prepareFrame({ input: { timeMs, j2000ToWorld }, camera, fadeFraction }) {
+    prepareFrame({ camera, fadeFraction }) {
       uOpacity.value = fadeFraction;
-      return planets.map(({ body, object, update }, index) => {
+      return planets.map(({ body, object, setSunDirection }, index) => {
         const position = positions[index];
-        const sunDirection = addFrontLight(subtractVectors(sunPosition, position), camera, 1);
-        update({ timeMs, j2000ToWorld, sunDirection });
+        setSunDirection(addFrontLight(subtractVectors(sunPosition, position), camera, 1));
         return placeBody(object, camera, { body, position, sizeFactor: fadeFraction });
       });
     },

@@ -1,5 +1,6 @@
 import { Line3, type PerspectiveCamera, Vector2, Vector3 } from 'three';
 
+import type { Vector } from '@/domain/geo/vector';
 import type { Label } from '@/rendering/labels/layOutLabels';
 import {
   createSquare,
@@ -40,8 +41,7 @@ function projectSphere(
   return anchor && { anchor, screenRadius: (radius * focalLength) / distance };
 }
 
-function isBehindEarth({ id, position }: SpaceTarget, camera: PerspectiveCamera): boolean {
-  if (id === 'earth') return false;
+export function isBehindEarth(position: Vector, camera: PerspectiveCamera): boolean {
   const sightLine = new Line3(camera.position, new Vector3(...position));
   return sightLine.closestPointToPoint(EARTH_CENTER, true, new Vector3()).length() < 1;
 }
@@ -54,7 +54,8 @@ export function projectTargets(
 ): ProjectedTarget[] {
   return targets.flatMap((target) => {
     const disc = projectSphere(target, camera, viewport);
-    return disc && !isBehindEarth(target, camera) ? { ...target, ...disc } : [];
+    const isVisible = target.id === 'earth' || !isBehindEarth(target.position, camera);
+    return disc && isVisible ? { ...target, ...disc } : [];
   });
 }
 

@@ -1,6 +1,6 @@
-import { Group } from 'three';
+import { Group, type PerspectiveCamera, Vector3 } from 'three';
 
-import { getVectorLength, subtractVectors } from '@/domain/geo/vector';
+import { getVectorLength, subtractVectors, type Vector } from '@/domain/geo/vector';
 import { writeSatelliteStates } from '@/domain/satellites/positions';
 import type { Satellite } from '@/domain/satellites/satellite';
 import { HOUR_MS } from '@/domain/time/duration';
@@ -9,6 +9,7 @@ import { defaultPalette } from '@/theme/palettes';
 
 import { createMarkerPoints } from './markerPoints';
 import { createOrbitLines } from './orbitLines';
+import { isBehindEarth } from './projectTargets';
 import { SPACE_VIEW_DISTANCE, type SpaceFrame, type SpaceLayer, type SpaceTarget } from './types';
 
 /** The ISS, Tiangong, Hubble and NOAA 20. */
@@ -54,13 +55,26 @@ export function createSatellitesLayer(context: RenderContext): SpaceLayer {
   let satellites: readonly Satellite[] = [];
   let presentation = createPresentation(satellites);
   let positions = new Float32Array();
+  let velocities = new Float32Array();
+
+  /** A featured satellite behind the Earth is labelled where its orbit passes the limb. */
+  function getTargetPosition(index: number, camera: PerspectiveCamera): Vector {
+    const position = new Vector3().fromArray(positions, 3 * index);
+    const isFeatured = FEATURED_NORAD_IDS.has(satellites[index].noradId);
+    if (!isFeatured || !isBehindEarth(position.toArray(), camera)) return position.toArray();
+    const limbAxis = new Vector3()
+      .fromArray(velocities, 3 * index)
+      .cross(position)
+      .cross(camera.position);
+    return limbAxis.setLength(Math.sign(limbAxis.dot(position)) * position.length()).toArray();
+  }
 
   function createTargets(indices: number[], { camera }: SpaceFrame): SpaceTarget[] {
     if (camera.position.length() > MAX_TARGET_DISTANCE) return [];
     return indices.map((index) => ({
       id: `satellite ${satellites[index].noradId}`,
       object: { kind: 'satellite', noradId: satellites[index].noradId },
-      position: [positions[3 * index], positions[3 * index + 1], positions[3 * index + 2]],
+      position: getTargetPosition(index, camera),
       radius: 0,
       text: satellites[index].name,
       variant: 'satellite',
@@ -73,7 +87,7 @@ export function createSatellitesLayer(context: RenderContext): SpaceLayer {
       if (input.satellites !== satellites) presentation = createPresentation(input.satellites);
       satellites = input.satellites;
       positions = new Float32Array(3 * satellites.length);
-      const velocities = new Float32Array(3 * satellites.length);
+      velocities = new Float32Array(3 * satellites.length);
       writeSatelliteStates(satellites, input.timeMs, positions, velocities);
       orbits.update({ positions, velocities, opacities: presentation.opacities });
       markers.update({ positions, radii: presentation.radii });

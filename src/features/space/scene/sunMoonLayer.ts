@@ -43,12 +43,11 @@ export function createSunMoonLayer(context: RenderContext): SpaceLayer {
       const moonKm = rotateVector(input.j2000ToWorld, getGeocentricVectorKm('moon', input.timeMs));
       moonPosition = scaleVector(moonKm, 1 / EARTH_RADIUS_KM);
       compressedSunDistance = getVectorLength(getCompressedState('earth', input.timeMs).position);
+      moon.update(input);
     },
     prepareFrame({ input, camera, fadeFraction }) {
       const sunPosition = scaleVector(input.sunDirection, DISTANT_SUN_DISTANCE);
-      const { timeMs, j2000ToWorld } = input;
-      const sunDirection = addFrontLight(input.sunDirection, camera, fadeFraction);
-      moon.update({ timeMs, j2000ToWorld, sunDirection });
+      moon.setSunDirection(addFrontLight(input.sunDirection, camera, fadeFraction));
       targets = [
         placeBody(sun, camera, {
           body: 'sun',
