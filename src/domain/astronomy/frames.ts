@@ -54,8 +54,13 @@ export function convertToHorizontalPosition(
   direction: Vector,
   { east, north, up }: LocalAxes,
 ): HorizontalPosition {
-  const { lat, lon } = convertToGeoPosition(rotateVector([north, east, up], direction));
-  return { azimuthDeg: normalizeAzimuth(lon), elevationDeg: lat };
+  const eastward = getDotProduct(direction, east);
+  const northward = getDotProduct(direction, north);
+  const upward = getDotProduct(direction, up);
+  return {
+    azimuthDeg: normalizeAzimuth(toDegrees(Math.atan2(eastward, northward))),
+    elevationDeg: toDegrees(Math.atan2(upward, Math.hypot(eastward, northward))),
+  };
 }
 
 /** The elevation at `position`, without parallax, of a body in the zenith of `subpoint`. */

@@ -22,6 +22,8 @@ export interface BandEdges {
   equatorward: Vector[];
 }
 
+type Hemisphere = 'north' | 'south';
+
 export interface HemisphereOval {
   band: BandEdges;
   cusp: BandEdges;
@@ -30,31 +32,39 @@ export interface HemisphereOval {
 /** One model's ovals on the Earth at one instant. Compute it once for any number of observers. */
 export interface Oval extends OvalParameters {
   sunMagneticLon: number;
-  north: HemisphereOval;
-  south: HemisphereOval;
+  /** Computed on first use, because one observer needs only one hemisphere. */
+  getHemisphere: (hemisphere: Hemisphere) => HemisphereOval;
 }
 
 export function computeOval({ model, kp, timeMs, epochYear }: OvalParameters): Oval {
   const sunMagneticLon = getSunMagneticLongitude(timeMs, epochYear);
-  const addLongitude = ({ polewardLat, equatorwardLat, mltHours }: MeridianBoundaries) => ({
-    polewardLat,
-    equatorwardLat,
-    cgmLon: getCgmLongitude(mltHours, sunMagneticLon),
-  });
-  const bandMeridians = computeOvalMeridians(model, kp).map(addLongitude);
-  const cuspMeridians = computeCuspMeridians(kp).map(addLongitude);
+  const hemispheres: Partial<Record<Hemisphere, HemisphereOval>> = {};
 
-  const locateEdges = (meridians: typeof bandMeridians, sign: number): BandEdges => ({
-    poleward: meridians.map(({ polewardLat, cgmLon }) =>
-      convertCgmToUnitVector({ cgmLat: sign * polewardLat, cgmLon }, epochYear),
-    ),
-    equatorward: meridians.map(({ equatorwardLat, cgmLon }) =>
-      convertCgmToUnitVector({ cgmLat: sign * equatorwardLat, cgmLon }, epochYear),
-    ),
-  });
-  const [north, south] = [1, -1].map((sign) => ({
-    band: locateEdges(bandMeridians, sign),
-    cusp: locateEdges(cuspMeridians, sign),
-  }));
-  return { model, kp, timeMs, epochYear, sunMagneticLon, north, south };
+  function locateEdges(
+    meridians: readonly MeridianBoundaries[],
+    hemisphere: Hemisphere,
+  ): BandEdges {
+    const sign = hemisphere === 'north' ? 1 : -1;
+    const edges: BandEdges = { poleward: [], equatorward: [] };
+    for (const { polewardLat, equatorwardLat, mltHours } of meridians) {
+      const cgmLon = getCgmLongitude(mltHours, sunMagneticLon);
+      edges.poleward.push(
+        convertCgmToUnitVector({ cgmLat: sign * polewardLat, cgmLon }, epochYear),
+      );
+      edges.equatorward.push(
+        convertCgmToUnitVector({ cgmLat: sign * equatorwardLat, cgmLon }, epochYear),
+      );
+    }
+    return edges;
+  }
+
+  function getHemisphere(hemisphere: Hemisphere): HemisphereOval {
+    hemispheres[hemisphere] ??= {
+      band: locateEdges(computeOvalMeridians(model, kp), hemisphere),
+      cusp: locateEdges(computeCuspMeridians(kp), hemisphere),
+    };
+    return hemispheres[hemisphere];
+  }
+
+  return { model, kp, timeMs, epochYear, sunMagneticLon, getHemisphere };
 }

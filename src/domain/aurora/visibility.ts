@@ -55,7 +55,7 @@ export function findNearestEdge(oval: Oval, position: GeoPosition): NearestEdge 
 /** The oval on the same side of the dipole equator as the unit vector `observer`. */
 export function getHemisphereOval(oval: Oval, observer: Vector): HemisphereOval {
   const northPole = getMagneticEpoch(oval.epochYear).axes.z;
-  return getDotProduct(observer, northPole) >= 0 ? oval.north : oval.south;
+  return oval.getHemisphere(getDotProduct(observer, northPole) >= 0 ? 'north' : 'south');
 }
 
 /** The index of the unit vector in `points` that is nearest to `target`. */

@@ -34,14 +34,15 @@ function interpolateOffset({ cgmLat, cgmLon }: CgmPosition, offsets: number[]): 
   const rowStart = (cgmLat < 0 ? rowCount + row : row) * rowLength;
   const west = rowStart + 3 * column;
   const east = rowStart + 3 * ((column + 1) % columnCount);
-  const interpolateAxis = (axis: number) => {
+  const offset: [number, number, number] = [0, 0, 0];
+  for (let axis = 0; axis < 3; axis++) {
     const westValue =
       offsets[west + axis] * (1 - rowFraction) + offsets[west + axis + rowLength] * rowFraction;
     const eastValue =
       offsets[east + axis] * (1 - rowFraction) + offsets[east + axis + rowLength] * rowFraction;
-    return (westValue + (eastValue - westValue) * columnFraction) / offsetScale;
-  };
-  return [interpolateAxis(0), interpolateAxis(1), interpolateAxis(2)];
+    offset[axis] = (westValue + (eastValue - westValue) * columnFraction) / offsetScale;
+  }
+  return offset;
 }
 
 /** The Earth-fixed unit vector of the point below a CGM position at 110 km. */
@@ -64,7 +65,8 @@ export function convertToCgmPosition(position: GeoPosition, epochYear: number): 
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const reached = convertCgmToUnitVector(convertToDipoleFrame(estimate, axes), epochYear);
     const error = subtractVectors(target, reached);
-    estimate = addVectors(estimate, scaleVector(error, DAMPING_FACTOR));
+    // The first error is the whole offset, which varies slowly enough to apply undamped.
+    estimate = addVectors(estimate, scaleVector(error, iteration === 0 ? 1 : DAMPING_FACTOR));
     if (getVectorLength(error) < TOLERANCE_RAD) break;
   }
   return convertToDipoleFrame(estimate, axes);

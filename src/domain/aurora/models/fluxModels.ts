@@ -56,7 +56,7 @@ export function computeFluxProfile(
   kp: number,
   mltHours: number,
 ): FluxProfile {
-  const { levels, getUpperWeight, convertToFlux } = FLUX_MODELS[modelId];
+  const { levels, getUpperWeight, interpolateFlux } = FLUX_MODELS[modelId];
   let upperIndex = 1;
   while (upperIndex < levels.length - 1 && levels[upperIndex].kp < kp) upperIndex++;
   const weight = getUpperWeight(
@@ -67,5 +67,5 @@ export function computeFluxProfile(
   const meridianIndex = modulo(Math.round((mltHours / 24) * MERIDIAN_COUNT), MERIDIAN_COUNT);
   const lower = getLevelProfile(modelId, upperIndex - 1, meridianIndex);
   const upper = getLevelProfile(modelId, upperIndex, meridianIndex);
-  return convertToFlux(lower.map((value, index) => value + (upper[index] - value) * weight));
+  return interpolateFlux(lower, upper, weight);
 }

@@ -25,6 +25,9 @@ export const hardyModel: FluxModel = {
   // The last level holds every observation from Kp 6− upwards, so the oval stops growing there.
   getUpperWeight: (kp, lowerKp, upperKp) => Math.min(1, (kp - lowerKp) / (upperKp - lowerKp)),
 
-  convertToFlux: (profile) =>
-    profile.map((logIntensity) => FLUX_PER_INTENSITY * Math.exp(Math.LN10 * logIntensity)),
+  interpolateFlux: (lower, upper, upperWeight) =>
+    lower.map((lowerValue, index) => {
+      const logIntensity = lowerValue + (upper[index] - lowerValue) * upperWeight;
+      return FLUX_PER_INTENSITY * Math.exp(Math.LN10 * logIntensity);
+    }),
 };

@@ -23,6 +23,6 @@ export interface FluxModel {
   computeLevelProfile: (parameters: number[], latitudes: readonly number[]) => number[];
   /** The weight of the level at `upperKp` in the interpolation. */
   getUpperWeight: (kp: number, lowerKp: number, upperKp: number) => number;
-  /** Converts the interpolated profile to erg/cm²/s. */
-  convertToFlux: (profile: number[]) => number[];
+  /** Interpolates between the profiles of two levels, and returns the flux in erg/cm²/s. */
+  interpolateFlux: (lower: number[], upper: number[], upperWeight: number) => number[];
 }

@@ -25,5 +25,6 @@ export const zhangPaxtonModel: FluxModel = {
     );
   },
 
-  convertToFlux: (profile) => profile,
+  interpolateFlux: (lower, upper, upperWeight) =>
+    lower.map((flux, index) => flux + (upper[index] - flux) * upperWeight),
 };
