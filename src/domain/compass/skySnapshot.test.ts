@@ -43,7 +43,7 @@ test('does not put a band that stands high on the horizon', () => {
 test('names the brightest side of a band that is overhead', () => {
   const { aurora } = createSnapshot(TROMSO, '2027-01-15T22:00Z', 6);
   expect(formatCompassHeadline(aurora, 'metric').detail).toBe(
-    'Oval overhead. Brightest to the south.',
+    'Oval overhead. The glow is brightest to the south.',
   );
 });
 

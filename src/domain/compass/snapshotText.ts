@@ -1,7 +1,8 @@
 import type { SkyAurora, SkySnapshot } from './skySnapshot';
 import { formatSkyDirection } from '../astronomy/bodyText';
-import { formatCompassPoint, formatDistance } from '../geo/format';
+import { formatCardinalDirection, formatCompassPoint, formatDistance } from '../geo/format';
 import type { Units } from '../settings/settings';
+import { isOvalNearZenith } from '../tonight/instant';
 import { formatInstantHeadline, type InstantHeadline } from '../tonight/instantText';
 import { formatLookDirection, formatLookSentence } from '../tonight/windowText';
 
@@ -26,12 +27,15 @@ export function formatPlotSummary({ aurora, sun, moon }: SkySnapshot, units: Uni
 }
 
 function formatDirectionSentence(aurora: SkyAurora, units: Units): string {
-  const { advice, status } = aurora;
+  const { advice, nearestEdge } = aurora;
   if (!advice) return formatEdgeSentence(aurora, units);
-  // "Look low in the south" would contradict the preceding "Oval overhead".
-  return status === 'overhead' && !advice.direction.isOverhead
-    ? `Brightest to the ${formatLookDirection(advice.direction)}.`
-    : formatLookSentence(advice);
+  const lookDirection = formatLookDirection(advice.direction);
+  const ovalDirection = isOvalNearZenith(aurora)
+    ? 'overhead'
+    : formatCardinalDirection(nearestEdge.bearingDeg);
+  if (lookDirection === ovalDirection) return formatLookSentence(advice);
+  // The advice follows the flux, not the drawn band. "Oval overhead. Look south." gives no reason.
+  return `The glow is brightest ${advice.direction.isOverhead ? '' : 'to the '}${lookDirection}.`;
 }
 
 function formatEdgeSentence({ status, nearestEdge }: SkyAurora, units: Units): string {

@@ -9,6 +9,8 @@ import {
 } from '../aurora/visibility';
 import type { GeoPosition } from '../geo/position';
 
+const MIN_NEAR_ZENITH_ELEVATION_DEG = 60;
+
 /** One observer at one instant. */
 export interface AuroraInstant {
   chance: AuroraChance;
@@ -25,4 +27,8 @@ export function computeAuroraInstant(oval: Oval, position: GeoPosition): AuroraI
     chance: getAuroraChance(position, oval.timeMs, oval.kp),
     sunElevationDeg: getSunElevation(position, oval.timeMs),
   };
+}
+
+export function isOvalNearZenith({ status, nearestEdge }: AuroraInstant): boolean {
+  return status === 'overhead' || nearestEdge.elevationDeg >= MIN_NEAR_ZENITH_ELEVATION_DEG;
 }

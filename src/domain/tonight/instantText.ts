@@ -1,5 +1,5 @@
 import { isTooBrightForAurora, type AuroraChance } from './chance';
-import type { AuroraInstant } from './instant';
+import { isOvalNearZenith, type AuroraInstant } from './instant';
 import { MAX_LOW_ELEVATION_DEG } from './windowText';
 import { formatElevation } from '../astronomy/bodyText';
 import { getTwilightPhase } from '../astronomy/twilight';
@@ -21,7 +21,6 @@ export const STATUS_LABELS: Record<VisibilityStatus, string> = {
 };
 
 const MAX_HORIZON_ELEVATION_DEG = 5;
-const MIN_NEAR_ZENITH_ELEVATION_DEG = 60;
 
 export interface InstantHeadline {
   /** "Fair chance" */
@@ -50,15 +49,15 @@ export function formatStatusQualifier(instant: AuroraInstant): string | null {
 }
 
 /** The status `onHorizon` lasts until the band reaches the zenith, so it has several phrases. */
-function formatOvalPosition({ status, nearestEdge }: AuroraInstant): string {
+function formatOvalPosition(instant: AuroraInstant): string {
+  const { status, nearestEdge } = instant;
   if (status === 'overhead') return 'overhead';
   if (status === 'notVisible') return 'below the horizon';
   const { elevationDeg, bearingDeg } = nearestEdge;
   const direction = formatCardinalDirection(bearingDeg);
   if (elevationDeg < MAX_HORIZON_ELEVATION_DEG) return 'on the horizon';
   if (elevationDeg < MAX_LOW_ELEVATION_DEG) return `low in the ${direction}`;
-  if (elevationDeg < MIN_NEAR_ZENITH_ELEVATION_DEG) return `in the ${direction}ern sky`;
-  return 'nearly overhead';
+  return isOvalNearZenith(instant) ? 'nearly overhead' : `in the ${direction}ern sky`;
 }
 
 /** Why the chance differs from what the geometry suggests; null when it does not. */

@@ -79,6 +79,12 @@ describe('a night with a chance', () => {
     );
   });
 
+  test('says that a storm with later best hours may be showing now', () => {
+    expect(formatTonight(TROMSO, EVENING, repeatKp(9)).detail).toContain(
+      'It may already be showing.',
+    );
+  });
+
   test('warns of twilight in a night that does not get fully dark', () => {
     expect(formatTonight(TROMSO, '2027-04-25T12:00Z', repeatKp(4)).detail).toContain(
       'Twilight will dim it.',

@@ -34,7 +34,7 @@ export interface ViewingWindow extends TimeRange {
   direction: LookDirection;
   isTwilight: boolean;
   /** When strong aurora can begin, if that is an hour or more before the window; otherwise null. */
-  earlyOnsetMs: number | null;
+  earlyOnset: { timeMs: number; isNow: boolean } | null;
   /** Null when the Moon is down throughout. */
   moonlight: Moonlight | null;
 }

@@ -51,6 +51,7 @@ export function findViewingWindow(
   const startMs = timesMs[0];
   // A window of one step lasts until the next, so that it has a duration.
   const endMs = Math.max(...timesMs, getNextStepTime(startMs));
+  const onsetMs = findEarlyOnset(steps, startMs);
   return {
     startMs,
     endMs,
@@ -58,7 +59,7 @@ export function findViewingWindow(
     peakMs,
     ...advice,
     isTwilight: getTwilightPhase(peak.conditions.sunElevationDeg) === 'nautical',
-    earlyOnsetMs: findEarlyOnset(steps, startMs),
+    earlyOnset: onsetMs === null ? null : { timeMs: onsetMs, isNow: onsetMs === nowMs },
     moonlight: getMoonlight(position, startMs, endMs),
   };
 }

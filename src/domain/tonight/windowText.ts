@@ -46,12 +46,13 @@ export function formatLookSentence({ chance, direction, strength }: ViewingAdvic
 
 /** What the window's times and strength leave unsaid; usually nothing. */
 export function formatBrightnessSentences(
-  { isTwilight, earlyOnsetMs }: ViewingWindow,
+  { isTwilight, earlyOnset }: ViewingWindow,
   formatter: TimeFormatter,
 ): string[] {
   if (isTwilight) return ['Twilight will dim it.'];
-  if (earlyOnsetMs === null) return [];
-  return [`It may start as early as ${formatter.formatTime(earlyOnsetMs)}.`];
+  if (!earlyOnset) return [];
+  if (earlyOnset.isNow) return ['It may already be showing.'];
+  return [`It may start as early as ${formatter.formatTime(earlyOnset.timeMs)}.`];
 }
 
 /** For example "A bright Moon sets at 23:40." */
