@@ -119,6 +119,13 @@ describe('status', () => {
     await toggleAlerts();
     expect(screen.getByRole('alert')).toHaveTextContent(/All your stations have alerts off/);
   });
+
+  test('that banner unmutes a station', async () => {
+    await openSettings({ stored: { stations: createStations(TROMSO) } });
+    await toggleAlerts();
+    await pressControl('Unmute');
+    expect(getStatusRow()).toHaveTextContent(/Watching for 1 station/);
+  });
 });
 
 describe('failure', () => {

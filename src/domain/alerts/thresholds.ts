@@ -4,7 +4,7 @@ interface ThresholdOption {
   level: StormThreshold;
   name: string;
   kp: number;
-  /** Places near the equatorward limit of sightings. */
+  /** Places where `getAuroraChance` first gives a fair chance at this Kp. */
   reach: string;
   frequency: string;
 }
@@ -22,14 +22,14 @@ export const THRESHOLD_OPTIONS: readonly ThresholdOption[] = [
     level: 2,
     name: 'Moderate',
     kp: 6,
-    reach: 'Denmark, Idaho and Otago',
+    reach: 'Ireland, Idaho and Christchurch',
     frequency: 'About 30 days a year',
   },
   {
     level: 3,
     name: 'Strong',
     kp: 7,
-    reach: 'Wales, Illinois and Melbourne',
+    reach: 'Berlin, Denver and Melbourne',
     frequency: 'About 12 days a year',
   },
   {
@@ -43,7 +43,7 @@ export const THRESHOLD_OPTIONS: readonly ThresholdOption[] = [
     level: 5,
     name: 'Extreme',
     kp: 9,
-    reach: 'Spain, Florida and Brisbane',
+    reach: 'Greece, Mexico and Townsville',
     frequency: 'About 4 days in 11 years',
   },
 ];

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -7,13 +7,13 @@ import {
   selectAlertFailure,
   selectAlertSubscription,
   selectAreAlertsBlocked,
-  selectAreAlertsMuted,
   selectIsSyncingAlerts,
   setBannersVisible,
 } from '@/state/alerts';
 import { syncAlerts } from '@/state/alertsSync';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 
+import { MutedStationsBanner } from './MutedStationsBanner';
 import { usePermissionAction } from './usePermissionAction';
 
 const FAILURE_CAUSES: Record<AlertFailure, string> = {
@@ -27,10 +27,8 @@ const FAILURE_CAUSES: Record<AlertFailure, string> = {
 /** One banner for each reason that alerts do not follow the settings. */
 export function AlertBanners() {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const permissionAction = usePermissionAction();
   const isBlocked = useAppSelector(selectAreAlertsBlocked);
-  const isMuted = useAppSelector(selectAreAlertsMuted);
   const failure = useAppSelector(selectAlertFailure);
   const isSyncing = useAppSelector(selectIsSyncingAlerts);
   const consequence = useAppSelector(selectAlertSubscription)
@@ -60,16 +58,7 @@ export function AlertBanners() {
           action={{ label: 'Retry', isBusy: isSyncing, onPress: () => void dispatch(syncAlerts()) }}
         />
       )}
-      {isMuted && (
-        <Banner
-          icon="volume-mute-outline"
-          message="All your stations have alerts off, so none will be sent. Turn them on for one station."
-          action={{
-            label: 'Stations',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Stations' }),
-          }}
-        />
-      )}
+      <MutedStationsBanner />
     </>
   );
 }

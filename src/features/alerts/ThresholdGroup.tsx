@@ -23,7 +23,7 @@ export function ThresholdGroup() {
     <RowGroup
       role="radiogroup"
       title="Alert me from"
-      footnote="Each place is roughly where the aurora may still be seen. While it is night at your first station, an alert is silent unless the storm is within 3 hours and a station will be dark."
+      footnote="Each place has a fair chance from that level up. Days are NOAA’s averages over a solar cycle. While it is night at your first station, an alert is silent unless the storm is within 3 hours and a station will be dark."
     >
       {THRESHOLD_OPTIONS.map(({ level, name, kp, reach, frequency }) => (
         <ListRow
