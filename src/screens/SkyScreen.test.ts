@@ -135,6 +135,12 @@ test('gives the direction and distance of an oval below the horizon', async () =
   ).toBeOnTheScreen();
 });
 
+test('quotes the Kp of the current bin, as Forecast does', async () => {
+  const services = { forecastClient: new FakeForecastClient([2, 6]) };
+  await openSkyTab(TROMSO, { isoTime: '2027-01-10T20:50Z', services });
+  expect(screen.getByText('Kp 2.0')).toBeOnTheScreen();
+});
+
 test('has the cusp over Svalbard at magnetic noon', async () => {
   await openSkyTab(LONGYEARBYEN, { isoTime: '2027-01-10T09:00Z' });
   expect(screen.getByRole('img', { name: /The cusp is above the horizon/ })).toBeOnTheScreen();

@@ -51,6 +51,12 @@ describe('events', () => {
     expectEventTimes('Sun', 'Set', ['17:22']);
   });
 
+  test('are in time order when the Moon sets before it rises', async () => {
+    await openSunMoon(TROMSO, '2027-01-15T12:00Z');
+    const titles = getCard('Moon').getAllByText(/^(Rise|Transit|Set)$/);
+    expect(titles.map(({ props }) => props.children)).toEqual(['Set', 'Rise', 'Transit']);
+  });
+
   test('include both sunrises at the edge of polar day', async () => {
     await openSunMoon(createLocation(69.6492, 18.9553), '2023-05-13T12:00Z');
     expectEventTimes('Sun', 'Rise', ['00:04', '23:56']);

@@ -15,8 +15,11 @@ import { getMoonPhase, getMoonPhaseName } from '@/domain/astronomy/moon';
 import { getTwilightPhase } from '@/domain/astronomy/twilight';
 import type { SkySnapshot } from '@/domain/compass/skySnapshot';
 import { spacing } from '@/theme/tokens';
+import { useFontScale } from '@/theme/useFontScale';
 
 const ICON_SIZE = 28;
+/** At font scale 1. The cards stack when two do not fit in a row. */
+const MIN_CARD_WIDTH = 135;
 
 export function BodyCards({ snapshot }: { snapshot: SkySnapshot }) {
   const { timeMs, sun } = snapshot;
@@ -49,9 +52,14 @@ interface BodyCardProps {
 }
 
 function BodyCard({ body, snapshot, title, spokenTitle = title, detail }: BodyCardProps) {
+  const flexBasis = MIN_CARD_WIDTH * useFontScale();
   const directionText = formatSkyDirection(snapshot[body]);
   return (
-    <Card accessible aria-label={`${spokenTitle}. ${detail}. ${directionText}`} style={styles.card}>
+    <Card
+      accessible
+      aria-label={`${spokenTitle}. ${detail}. ${directionText}`}
+      style={[styles.card, { flexBasis }]}
+    >
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText variant="label" style={styles.title}>
@@ -76,8 +84,8 @@ function BodyCard({ body, snapshot, title, spokenTitle = title, detail }: BodyCa
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  card: { flex: 1, gap: 0, paddingVertical: spacing.sm, paddingRight: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexGrow: 1, gap: 0, paddingVertical: spacing.sm, paddingRight: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   title: { fontSize: 14 },

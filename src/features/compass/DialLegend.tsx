@@ -2,7 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { SkyAurora } from '@/domain/compass/skySnapshot';
+import { findBinAt } from '@/domain/forecast/kp';
 import { formatKp } from '@/domain/forecast/kpText';
+import { selectKpBins } from '@/state/forecast';
+import { useAppSelector } from '@/state/hooks';
 import { useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { radii, spacing } from '@/theme/tokens';
@@ -10,6 +13,8 @@ import { radii, spacing } from '@/theme/tokens';
 /** Names the bands on the dial and their Kp, in the lower corners that the dial leaves free. */
 export function DialLegend({ aurora }: { aurora: SkyAurora }) {
   const { colors } = useTheme();
+  // Every screen quotes the bin's Kp, although the oval uses the interpolated one.
+  const { kp } = findBinAt(useAppSelector(selectKpBins), aurora.timeMs) ?? aurora;
   const entries = [
     { label: 'Cusp', color: colors.cusp, band: aurora.cusp },
     { label: 'Oval', color: colors[aurora.model], band: aurora.band },
@@ -28,7 +33,7 @@ export function DialLegend({ aurora }: { aurora: SkyAurora }) {
         ))}
       </View>
       <AppText variant="caption" allowFontScaling={false}>
-        Kp {formatKp(aurora.kp)}
+        Kp {formatKp(kp)}
       </AppText>
     </View>
   );

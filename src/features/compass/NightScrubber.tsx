@@ -13,6 +13,8 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 
 const THUMB_SIZE = 20;
+/** More 12-hour labels collide beside the button on a narrow screen. */
+const MAX_LABEL_COUNT = 4;
 
 interface NightScrubberProps {
   observer: Observer;
@@ -56,7 +58,7 @@ export function NightScrubber({
         style={styles.scrubber}
       >
         <NightStrip night={night} size="thin" />
-        <AxisLabels labels={getHourLabels(steps, formatter)} />
+        <AxisLabels labels={getHourLabels(steps, formatter, MAX_LABEL_COUNT)} />
         <View style={[styles.thumb, { left: `${thumbFraction * 100}%` }]} />
       </Scrubber>
       <Button variant="text" label="Now" disabled={isNow} onPress={() => onTimeChange(null)} />

@@ -1,11 +1,12 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { useFontScale } from '@/theme/useFontScale';
 
 import { RowIcon } from './RowIcon';
 
@@ -30,7 +31,7 @@ export function SegmentedRow<Value>({
 }: SegmentedRowProps<Value>) {
   const { haptics } = useServices();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const labels = options.map((option) => option.label);
   return (
     <View style={styles.row}>

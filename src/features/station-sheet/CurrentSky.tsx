@@ -23,24 +23,26 @@ export function CurrentSky({ observer }: { observer: Observer }) {
   const retryAction = useRetryAction();
   const { title, detail } = instant ? formatInstantHeadline(instant) : NO_FORECAST_HEADLINE;
   return (
-    <View style={styles.container}>
+    <View>
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="overline">Now</AppText>
           <AppText variant="heading">{title}</AppText>
           <AppText color="textSecondary">{detail}</AppText>
           {!instant && <Button variant="secondary" icon="refresh" {...retryAction} />}
-          <ForecastBadges />
         </View>
         <SkyPlot observer={observer} size={SKY_PLOT_SIZE} />
       </View>
-      <EpochChip />
+      <View style={styles.badges}>
+        <ForecastBadges />
+        <EpochChip />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'flex-start' },
-  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

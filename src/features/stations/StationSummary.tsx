@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   labelWithIcon: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   nightText: { fontSize: 13, lineHeight: 18 },
 });

@@ -29,7 +29,7 @@ interface BodyDayCardProps {
   phaseTimeMs: number;
 }
 
-/** Rise, transit and set, or the all-day state with the date on which it ends. */
+/** Rise, transit and set in time order, or the all-day state with the date on which it ends. */
 export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCardProps) {
   const { formatTime, formatDateWithYear } = useTimeFormatter(observer.timeZone);
   const { allDay, events, transits } = bodyDay;
@@ -38,16 +38,28 @@ export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCar
     events
       .filter((event) => event.kind === kind)
       .map(({ timeMs }) => ({
+        timeMs,
         timeText: formatTime(timeMs),
         angleText: formatAzimuth(getHorizontalPosition(body, observer, timeMs).azimuthDeg),
       }));
   const transitEntries = transits.map(({ timeMs, elevationDeg }) => ({
+    timeMs,
     timeText: formatTime(timeMs),
     // Refraction shows a body that is geometrically just below the horizon.
     angleText: formatElevation(
       isAboveHorizon(body, observer, timeMs) ? Math.max(0, elevationDeg) : elevationDeg,
     ),
   }));
+  const transitColumn = { title: 'Transit', entries: transitEntries };
+  const columns = allDay
+    ? [transitColumn]
+    : [
+        { title: 'Rise', entries: listEvents('rise') },
+        transitColumn,
+        { title: 'Set', entries: listEvents('set') },
+      ];
+  // In a fixed order, a set at 00:36 after a rise at 08:57 would read as the next day's.
+  columns.sort((first, second) => getSortKey(first) - getSortKey(second));
 
   return (
     <Card role="group" aria-label={getBodyName(body)} style={styles.card}>
@@ -58,7 +70,7 @@ export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCar
           timeMs={phaseTimeMs}
           size={ICON_SIZES[body]}
         />
-        <View style={styles.column}>
+        <View style={styles.titles}>
           <AppText variant="heading" role="heading">
             {getBodyName(body)}
           </AppText>
@@ -66,7 +78,7 @@ export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCar
         </View>
       </View>
       <View style={styles.columns}>
-        {allDay ? (
+        {allDay && (
           <View accessible style={styles.allDay}>
             <AppText variant="heading">
               {allDay.state === 'up' ? 'Up all day' : 'Down all day'}
@@ -77,11 +89,10 @@ export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCar
               </AppText>
             )}
           </View>
-        ) : (
-          <EventColumn title="Rise" entries={listEvents('rise')} />
         )}
-        <EventColumn title="Transit" entries={transitEntries} />
-        {!allDay && <EventColumn title="Set" entries={listEvents('set')} />}
+        {columns.map((column) => (
+          <EventColumn key={column.title} {...column} />
+        ))}
       </View>
     </Card>
   );
@@ -89,7 +100,12 @@ export function BodyDayCard({ body, bodyDay, observer, phaseTimeMs }: BodyDayCar
 
 interface EventColumnProps {
   title: string;
-  entries: { timeText: string; angleText: string }[];
+  entries: { timeMs: number; timeText: string; angleText: string }[];
+}
+
+/** A column without an event sorts last. */
+function getSortKey({ entries }: EventColumnProps): number {
+  return entries.at(0)?.timeMs ?? Number.MAX_SAFE_INTEGER;
 }
 
 function EventColumn({ title, entries }: EventColumnProps) {
@@ -125,7 +141,8 @@ function formatMoonPhase(timeMs: number): string {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-  allDay: { flex: 2, justifyContent: 'flex-end' },
+  titles: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, minWidth: '31%' },
+  allDay: { flexGrow: 2, minWidth: '65%', justifyContent: 'flex-end' },
 });

@@ -17,6 +17,7 @@ import { useTimeFormatter } from '@/features/observer/useTimeFormatter';
 import { selectCoarseNowMs } from '@/state/clock';
 import { useAppSelector } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
+import { useFontScale } from '@/theme/useFontScale';
 
 import { ChartCursor } from './ChartCursor';
 import { ElevationPlot } from './ElevationPlot';
@@ -25,6 +26,10 @@ import { createChartScale } from './chartScale';
 const LABELED_HOURS = [0, 6, 12, 18, 24];
 const SAMPLES_PER_HOUR = 6;
 const TICK_LINE_HEIGHT = 14;
+
+// At font scale 1. Fixed widths keep the readout from rewrapping and moving the chart in a drag.
+const TIME_TEXT_WIDTH = 94;
+const POSITION_TEXT_WIDTH = 150;
 
 interface ElevationChartProps {
   observer: Observer;
@@ -35,6 +40,7 @@ interface ElevationChartProps {
 /** The day's chart with a readout of its cursor, which starts at the present or else at midday. */
 export function ElevationChart({ observer, date, day }: ElevationChartProps) {
   const { formatHour, formatTime, timeZone } = useTimeFormatter(observer.timeZone);
+  const fontScale = useFontScale();
   const scale = useMemo(
     () => createChartScale(day, getDayRange(date, timeZone)),
     [day, date, timeZone],
@@ -59,11 +65,11 @@ export function ElevationChart({ observer, date, day }: ElevationChartProps) {
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.readout}>
-        <View>
+        <View style={{ width: TIME_TEXT_WIDTH * fontScale }}>
           <AppText variant="heading">{formatTime(timeMs)}</AppText>
           <AppText variant="caption">{twilightLabel}</AppText>
         </View>
-        <View style={styles.positions}>
+        <View style={[styles.positions, { flexBasis: POSITION_TEXT_WIDTH * fontScale }]}>
           <AppText variant="caption" color="sun" style={styles.position}>
             {sunText}
           </AppText>
@@ -105,8 +111,8 @@ export function ElevationChart({ observer, date, day }: ElevationChartProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  readout: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
-  positions: { flex: 1 },
+  readout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.xs },
+  positions: { flexGrow: 1 },
   position: { textAlign: 'right' },
   chart: { flexDirection: 'row', gap: spacing.xs, marginLeft: -spacing.sm },
   elevationAxis: { width: 30 },

@@ -6,19 +6,23 @@ import { CHANCE_LABELS } from '@/domain/tonight/instantText';
 import { getNextStepTime, NIGHT_STEP_MS } from '@/domain/tonight/nightTimes';
 import type { NightStep } from '@/domain/tonight/types';
 
-const MAX_LABEL_COUNT = 5;
+const DEFAULT_MAX_LABEL_COUNT = 5;
 /** Divisors of 24, so that one label falls on midnight. */
 const SHORT_INTERVALS_MS = [1, 2, 3, 4].map((hours) => hours * HOUR_MS);
 const LONGEST_INTERVAL_MS = 6 * HOUR_MS;
 
 /** Evenly spaced whole local hours, for a strip that has one cell centred on each step. */
-export function getHourLabels(steps: readonly NightStep[], formatter: TimeFormatter): AxisLabel[] {
+export function getHourLabels(
+  steps: readonly NightStep[],
+  formatter: TimeFormatter,
+  maxLabelCount = DEFAULT_MAX_LABEL_COUNT,
+): AxisLabel[] {
   const { timeZone, formatHour } = formatter;
   const firstStepMs = getNextStepTime(steps[0].timeMs) - NIGHT_STEP_MS;
   const startMs = firstStepMs - NIGHT_STEP_MS / 2;
   const spanMs = steps.length * NIGHT_STEP_MS;
   const intervalMs =
-    SHORT_INTERVALS_MS.find((candidateMs) => spanMs / candidateMs <= MAX_LABEL_COUNT) ??
+    SHORT_INTERVALS_MS.find((candidateMs) => spanMs / candidateMs <= maxLabelCount) ??
     LONGEST_INTERVAL_MS;
 
   const labels: AxisLabel[] = [];
