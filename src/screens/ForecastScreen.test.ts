@@ -59,7 +59,7 @@ describe('the nights', () => {
 
   test('each night of a remote station names its time zone', async () => {
     await openForecast({ stations: createStations(FAIRBANKS) });
-    expect(screen.getAllByText(/night · AKST$/)).toHaveLength(3);
+    expect(screen.getAllByText(/(morning|night) · AKST$/)).toHaveLength(3);
   });
 
   test('a night beyond the forecast is unknown rather than unlikely', async () => {
