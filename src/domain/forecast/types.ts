@@ -12,7 +12,7 @@ export const kpForecastBinSchema = z.object({
 export type KpForecastBin = z.infer<typeof kpForecastBinSchema>;
 
 /** NOAA's G scale; 0 is no storm. */
-export const stormLevelSchema = z.literal([0, 1, 2, 3, 4, 5]);
+const stormLevelSchema = z.literal([0, 1, 2, 3, 4, 5]);
 export type StormLevel = z.infer<typeof stormLevelSchema>;
 
 export const spaceWeatherOutlookSchema = z.object({
