@@ -73,6 +73,7 @@ const config: ExpoConfig = {
     // The app is in English. A right-to-left phone would mirror its labels but not its charts.
     ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    getPluginPath('withIosSourceMap.ts'),
     getPluginPath('withStorageBackup.ts'),
     getPluginPath('withoutFirebaseAutoInit.ts'),
     [
