@@ -2,7 +2,7 @@ import { createAdaptorServer } from '@hono/node-server';
 import { once } from 'node:events';
 import type { AddressInfo, Socket } from 'node:net';
 
-export interface RunningHttpServer {
+interface RunningHttpServer {
   port: number;
   /** Also closes open connections, which would otherwise keep the server alive. */
   stop(): Promise<void>;
