@@ -76,6 +76,24 @@ test('a refresh during another sends no second request', async () => {
   expect(forecastClient.fetchKpForecast).toHaveBeenCalledTimes(1);
 });
 
+test('a refresh during another that fails sends its own request', async () => {
+  forecastClient.fetchKpForecast.mockRejectedValueOnce(new Error('Network Error'));
+  await Promise.all([refreshStore(), refreshStore()]);
+  expect(selectIsOffline(store.getState())).toBe(false);
+});
+
+test('a refresh during another that was suspended for hours sends its own request', async () => {
+  forecastClient.fetchSolarWind.mockReturnValueOnce(
+    new Promise((_resolve, reject) => setTimeout(reject, 10_000)),
+  );
+  refreshStore();
+  await jest.advanceTimersByTimeAsync(0);
+  setClockOffset(8 * HOUR_MS);
+  refreshStore();
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(selectIsStale(store.getState())).toBe(false);
+});
+
 test('the outlook fills only the gaps of the Kp forecast', async () => {
   forecastClient.kpValues = Array(24).fill(6);
   const [firstBin, , thirdBin] = createBins([1, 2, 3]);

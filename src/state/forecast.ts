@@ -14,7 +14,7 @@ import type { AppThunk, RootState } from './store';
 
 const STALE_AFTER_MS = 3 * HOUR_MS;
 
-export interface ForecastCache {
+interface ForecastCache {
   bins: KpForecastBin[];
   /** The outlook's Kp table, which fills gaps in `bins`. */
   outlookBins: KpForecastBin[];
@@ -25,6 +25,8 @@ export interface ForecastCache {
 interface ForecastState {
   cache: ForecastCache;
   isRefreshing: boolean;
+  /** True when a refresh was requested during the current one. */
+  isRetryQueued: boolean;
   /** True when the last request for the Kp forecast failed, for any reason. */
   isOffline: boolean;
 }
@@ -32,6 +34,7 @@ interface ForecastState {
 const initialState: ForecastState = {
   cache: { bins: [], outlookBins: [], outlook: null, solarWind: null },
   isRefreshing: false,
+  isRetryQueued: false,
   isOffline: false,
 };
 
@@ -41,6 +44,10 @@ export const forecastSlice = createSlice({
   reducers: {
     startRefresh(state) {
       state.isRefreshing = true;
+      state.isRetryQueued = false;
+    },
+    queueRetry(state) {
+      state.isRetryQueued = true;
     },
     finishRefresh(state) {
       state.isRefreshing = false;
@@ -102,11 +109,17 @@ export function selectIsStale(state: RootState): boolean {
   return ageMs < 0 || ageMs > STALE_AFTER_MS;
 }
 
-/** Fetches the three products independently. A product that fails keeps its cached value. */
+/**
+ * Fetches the three products independently. A product that fails keeps its cached value. A call
+ * during a refresh repeats it if it ends offline or stale, as one suspended in the background does.
+ */
 export function refreshForecast(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { forecastClient }) => {
-    if (selectIsRefreshing(getState())) return;
     const { actions } = forecastSlice;
+    if (selectIsRefreshing(getState())) {
+      dispatch(actions.queueRetry());
+      return;
+    }
 
     // The clock goes first, or the new `fetchedAt` would lie in the future until its next tick.
     const dispatchResult = (action: UnknownAction) => {
@@ -124,5 +137,9 @@ export function refreshForecast(): AppThunk<Promise<void>> {
       forecastClient.fetchSolarWind().then(actions.storeSolarWind).then(dispatchResult),
     ]);
     dispatch(actions.finishRefresh());
+
+    const { isOffline, isRetryQueued } = getState().forecast;
+    if (isRetryQueued && (isOffline || selectIsStale(getState())))
+      await dispatch(refreshForecast());
   };
 }
