@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { useFontScale } from '@/theme/useFontScale';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,7 +21,7 @@ interface BannerProps {
 /** Explains a problem in place and offers the next action. */
 export function Banner({ message, icon = 'warning-outline', action }: BannerProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.banner}>
       <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>

@@ -4,9 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp } from '@/domain/math';
 
+import { createAdjustableProps } from './createAdjustableProps';
+
 /** A drag must go this far sideways first, so that a vertical one scrolls the screen. */
 const ACTIVATION_DISTANCE = 6;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScrubberProps {
   label: string;
@@ -49,14 +50,9 @@ export function Scrubber({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          selectIndex(index + (actionName === 'increment' ? accessibilityStep : -accessibilityStep))
-        }
+        {...createAdjustableProps(label, valueText, (direction) =>
+          selectIndex(index + direction * accessibilityStep),
+        )}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={style}
       >

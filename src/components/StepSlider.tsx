@@ -1,13 +1,14 @@
 import Slider from '@react-native-community/slider';
-import { type AccessibilityActionEvent, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { clamp } from '@/domain/math';
 import { useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
+import { createAdjustableProps } from './createAdjustableProps';
+
 const THUMB_SIZE = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** From each end of the slider to the centre of the thumb there. Android's SeekBar is padded. */
 export const SLIDER_TRACK_INSET = Platform.OS === 'android' ? 16 : THUMB_SIZE / 2;
@@ -25,18 +26,10 @@ interface StepSliderProps {
 /** A slider over whole numbers. The native one would speak a percentage, so its parent speaks. */
 export function StepSlider({ label, valueText, value, min, max, onValueChange }: StepSliderProps) {
   const { colors } = useTheme();
-  const adjustValue = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
-    onValueChange(clamp(value + (actionName === 'increment' ? 1 : -1), min, max));
+  const stepValue = (direction: number) => onValueChange(clamp(value + direction, min, max));
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={adjustValue}
-    >
+    <View {...createAdjustableProps(label, valueText, stepValue)}>
       <Slider
         aria-hidden
         importantForAccessibility="no"
