@@ -2,7 +2,7 @@
  * Replays the calls of a `RecordingGl` and returns the draw calls of its last frame. Each has its
  * arguments, the arguments last given for each uniform, and the pixels behind each sampler.
  */
-export function listDrawCalls({ calls, context }) {
+function listDrawCalls({ calls, context }) {
   const uniformsByProgram = new Map();
   const texturesByUnit = new Map();
   const pixelsByTexture = new Map();
