@@ -16,11 +16,12 @@ import { spacing } from '@/theme/tokens';
 import { usePlaceSearch } from './usePlaceSearch';
 
 interface PlaceSearchFieldProps {
+  autoFocus: boolean;
   onSelect: (site: StationSite, placeName?: string) => void;
 }
 
 /** The search field and its results. A coordinate pair is offered as a result without a request. */
-export function PlaceSearchField({ onSelect }: PlaceSearchFieldProps) {
+export function PlaceSearchField({ autoFocus, onSelect }: PlaceSearchFieldProps) {
   const { colors } = useTheme();
   const [text, setText] = useState('');
   const typedPosition = parsePosition(text);
@@ -35,6 +36,7 @@ export function PlaceSearchField({ onSelect }: PlaceSearchFieldProps) {
   return (
     <>
       <TextField
+        autoFocus={autoFocus}
         label="Search for a place"
         placeholder="Search for a town or village"
         icon="search"

@@ -82,7 +82,7 @@ export function StationFields({ form, children, ref }: StationFieldsProps) {
       onLayout={scrollToFocusedField}
       onContentSizeChange={scrollToFocusedField}
     >
-      <PlaceSearchField onSelect={form.selectSite} />
+      <PlaceSearchField autoFocus={draft.lat === ''} onSelect={form.selectSite} />
       <Button
         label="Use my location"
         icon="navigate"
