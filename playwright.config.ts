@@ -1,10 +1,17 @@
 import { defineConfig } from '@playwright/test';
+import path from 'node:path';
 
 import { APP_URL } from './e2e/support/environment';
 import { findChromium } from './e2e/support/findChromium';
 
 // These drive only the server, so they do not wait for the app's export.
 const serverSpecs = ['stormPush.spec.ts'];
+
+const setupOptions = { testDir: path.join(__dirname, 'e2e/support'), timeout: 0 };
+export const setupProjects = [
+  { name: 'build-server', testMatch: 'buildServer.setup.ts', ...setupOptions },
+  { name: 'export-app', testMatch: 'exportApp.setup.ts', ...setupOptions },
+];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,13 +29,14 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-GB',
     timezoneId: 'Europe/Oslo',
+    // The 3D views then draw only when something changes.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
   },
   // Pass --no-deps to reuse the previous build and export.
   projects: [
-    { name: 'build-server', testMatch: 'buildServer.setup.ts', timeout: 0 },
-    { name: 'export-app', testMatch: 'exportApp.setup.ts', timeout: 0 },
+    ...setupProjects,
     { name: 'server', testMatch: serverSpecs, dependencies: ['build-server'] },
     { name: 'app', testIgnore: serverSpecs, dependencies: ['build-server', 'export-app'] },
   ],

@@ -10,6 +10,8 @@ const TOKENS = {
   FCM: { platform: 'android', value: randomBytes(105).toString('base64url') },
 } as const;
 
+test.use({ startTimeMs: null });
+
 for (const [provider, token] of Object.entries(TOKENS)) {
   test.describe(`a device registered with ${provider} at threshold G1`, () => {
     const deviceId = randomUUID();

@@ -1,4 +1,5 @@
 import { KP_BIN_MS } from '@/domain/forecast/kp';
+import type { Station } from '@/domain/stations/station';
 
 /** A dark winter evening in northern Europe, at the start of a Kp bin. */
 export const NOW_MS = Date.parse('2027-01-10T18:00:00Z');
@@ -20,7 +21,7 @@ export const FAIRBANKS = {
 export const HOBART = { name: 'Hobart', lat: -42.88, lon: 147.33, timeZone: 'Australia/Hobart' };
 
 /** Adjacent bins with the given Kp values, the first starting at `startMs`. */
-export function createBins(kpValues, startMs = NOW_MS, fetchedAt = startMs) {
+export function createBins(kpValues: number[], startMs = NOW_MS, fetchedAt = startMs) {
   return kpValues.map((kp, index) => ({
     startUtc: startMs + index * KP_BIN_MS,
     endUtc: startMs + (index + 1) * KP_BIN_MS,
@@ -31,7 +32,7 @@ export function createBins(kpValues, startMs = NOW_MS, fetchedAt = startMs) {
 }
 
 /** Stored stations for the given locations, with the IDs "station-0", "station-1", ... */
-export function createStations(...locations) {
+export function createStations(...locations: Partial<Station>[]) {
   return locations.map((location, index) => ({
     id: `station-${index}`,
     notify: false,

@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 
 import { kpForecastBinSchema } from '@/domain/forecast/types';
+import type { Clock } from '@/services/clock';
 
 import { upstreamModeSchema, type UpstreamState } from './UpstreamState';
 
@@ -10,7 +11,7 @@ export type UpstreamStatus = Pick<UpstreamState, 'mode' | 'pushes' | 'kpResponse
 const kpSchema = kpForecastBinSchema.shape.kp;
 
 /** The routes behind `createUpstreamControl`. None is a POST, which any web page could send. */
-export function createControlRoutes(state: UpstreamState) {
+export function createControlRoutes(state: UpstreamState, clock: Clock) {
   return new Hono()
     .get('/state', (context) => {
       const { mode, pushes, kpResponseCount } = state;
@@ -30,6 +31,6 @@ export function createControlRoutes(state: UpstreamState) {
     })
     .put('/predicted-kp', async (context) => {
       const { kp } = z.object({ kp: kpSchema }).parse(await context.req.json());
-      return context.json({ binStartUtc: state.injectPredictedKp(kp, Date.now()) });
+      return context.json({ binStartUtc: state.injectPredictedKp(kp, clock.getTimeMs()) });
     });
 }

@@ -5,6 +5,7 @@ import { ipRestriction } from 'hono/ip-restriction';
 import { createServer as createHttp2Server } from 'node:http2';
 
 import type { KpForecastBin } from '@/domain/forecast/types';
+import { type Clock, systemClock } from '@/services/clock';
 
 import { UpstreamState } from './UpstreamState';
 import { createControlRoutes } from './controlRoutes';
@@ -21,6 +22,8 @@ interface UpstreamOptions {
   bindAddress?: string;
   /** A recorded forecast to serve instead of the sample. */
   recordedBins?: readonly KpForecastBin[];
+  /** The time that the forecast and the element sets are shifted to. */
+  clock?: Clock;
   onPush?: (push: ReceivedPush) => void;
 }
 
@@ -30,7 +33,13 @@ const handleRouteError: ErrorHandler = (error, context) =>
 
 /** Starts the stand-in for NOAA, CelesTrak, FCM and, on a second port for HTTP/2, APNs. */
 export async function startUpstream(options: UpstreamOptions) {
-  const { ports, bindAddress = LOOPBACK_ADDRESS, recordedBins, onPush } = options;
+  const {
+    ports,
+    bindAddress = LOOPBACK_ADDRESS,
+    recordedBins,
+    clock = systemClock,
+    onPush,
+  } = options;
   const state = new UpstreamState(recordedBins);
   const recordPush = (push: ReceivedPush) => {
     state.pushes.push(push);
@@ -38,11 +47,11 @@ export async function startUpstream(options: UpstreamOptions) {
   };
 
   const app = new Hono()
-    .route('/', createDataRoutes(state))
+    .route('/', createDataRoutes(state, clock))
     .route('/', createServerProxyRoutes(getLoopbackUrl(ports.server)))
     .use(ipRestriction(getConnInfo, { allowList: [LOOPBACK_ADDRESS] }))
     .route('/', createFcmRoutes(recordPush))
-    .route('/control', createControlRoutes(state))
+    .route('/control', createControlRoutes(state, clock))
     .onError(handleRouteError);
 
   const mainServer = await startHttpServer({

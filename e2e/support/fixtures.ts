@@ -12,13 +12,30 @@ import { createUpstreamControl, type UpstreamControl } from '@dev/upstream/upstr
 
 import { TestServer } from './TestServer';
 import { EXPORT_DIRECTORY, TEST_PORTS } from './environment';
+import { collectPageErrors } from './pageErrors';
 
 export { expect };
 
+interface Fixtures {
+  /**
+   * The time at which the app and the upstream start. The server's clock cannot be set, so a test
+   * of its alerts passes null, which selects the system time.
+   */
+  startTimeMs: number | null;
+  upstream: UpstreamControl;
+  server: TestServer;
+}
+
+/** A dark evening in northern Europe, with a crescent Moon and Vega above the horizon. */
+const DEFAULT_START_TIME_MS = Date.parse('2027-03-13T19:40:00Z');
+
 /** Each test gets a new stand-in upstream, and a new server process with an empty database. */
-export const test = baseTest.extend<{ upstream: UpstreamControl; server: TestServer }>({
-  upstream: async ({}, provide) => {
-    const upstream = await startUpstream({ ports: TEST_PORTS });
+export const test = baseTest.extend<Fixtures>({
+  startTimeMs: [DEFAULT_START_TIME_MS, { option: true }],
+
+  upstream: async ({ startTimeMs }, provide) => {
+    const clock = { getTimeMs: () => startTimeMs ?? Date.now() };
+    const upstream = await startUpstream({ ports: TEST_PORTS, clock });
     await provide(createUpstreamControl(upstream.url));
     await upstream.stop();
   },
@@ -47,6 +64,13 @@ export const test = baseTest.extend<{ upstream: UpstreamControl; server: TestSer
     });
     await provide(context);
     await appServer.stop();
+  },
+
+  page: async ({ page, startTimeMs }, provide) => {
+    const errorMessages = collectPageErrors(page);
+    await page.clock.install({ time: startTimeMs ?? Date.now() });
+    await provide(page);
+    expect(errorMessages, 'page and shader errors').toEqual([]);
   },
 });
 
