@@ -24,8 +24,7 @@ const DEFAULT_INPUT: SkyInput = {
   satellites: [],
   selection: null,
   isLaserOn: false,
-  contentRect: null,
-  obstacles: [],
+  freeArea: null,
 };
 
 /** Sky View's scene on a recording GL context and the shipped star files, without React. */

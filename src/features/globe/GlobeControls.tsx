@@ -1,5 +1,5 @@
 import { memo, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { EpochChip } from '@/features/forecast/EpochChip';
@@ -7,12 +7,13 @@ import { ForecastBadges } from '@/features/forecast/ForecastBadges';
 import { LayersSheet } from '@/features/layers/LayersSheet';
 import { SpaceNotes } from '@/features/space/SpaceNotes';
 import { SPACE_VIEW_DISTANCE } from '@/features/space/scene/types';
-import type { ScreenRect } from '@/rendering/labels/screenSpace';
+import { useFreeArea } from '@/rendering/labels/useFreeArea';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { Legend } from './Legend';
 import type { OrbitCamera } from './OrbitCamera';
 import { useIsCameraBeyond } from './useIsCameraBeyond';
+import { useIsScreenShort } from './useIsScreenShort';
 import { useRecentering } from './useRecentering';
 
 const MIN_HEIGHT = 2 * (MIN_TOUCH_SIZE + spacing.sm);
@@ -21,64 +22,100 @@ const MIN_HEIGHT = 2 * (MIN_TOUCH_SIZE + spacing.sm);
 export const GlobeControls = memo(function GlobeControls({ camera }: { camera: OrbitCamera }) {
   const recenterCamera = useRecentering(camera);
   const isSpaceInView = useIsCameraBeyond(camera, SPACE_VIEW_DISTANCE);
+  const isScreenShort = useIsScreenShort();
   const windowHeight = useWindowDimensions().height;
-  const [layout, setLayout] = useState<ScreenRect | null>(null);
+  const { freeArea, createLayoutHandler } = useFreeArea();
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
 
   useEffect(() => {
-    // A hidden tab can report an empty layout.
-    if (!layout?.width) return;
-    const heightAboveSheet = Math.max(windowHeight / 2 - layout.y, MIN_HEIGHT);
-    camera.setFreeArea(isLayersSheetOpen ? { ...layout, height: heightAboveSheet } : layout);
-  }, [camera, layout, isLayersSheetOpen, windowHeight]);
+    if (!freeArea) return;
+    const { bounds } = freeArea;
+    const heightAboveSheet = Math.max(windowHeight / 2 - bounds.y, MIN_HEIGHT);
+    const height = isLayersSheetOpen ? heightAboveSheet : bounds.height;
+    camera.setFreeArea({ ...freeArea, bounds: { ...bounds, height } });
+  }, [camera, freeArea, isLayersSheetOpen, windowHeight]);
+
+  const badges = (
+    <>
+      <ForecastBadges />
+      <EpochChip />
+      <SpaceNotes isSpaceInView={isSpaceInView} />
+    </>
+  );
 
   return (
-    <View style={styles.area} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
-      <View style={styles.notes}>
-        <View style={styles.badges}>
-          <ForecastBadges />
-          <EpochChip />
-          <SpaceNotes isSpaceInView={isSpaceInView} />
+    <>
+      {isScreenShort && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.noteRow}
+          contentContainerStyle={styles.noteRowContent}
+        >
+          {badges}
+          <Legend />
+        </ScrollView>
+      )}
+      <View style={styles.area} onLayout={createLayoutHandler('bounds')}>
+        <View style={styles.badges} onLayout={createLayoutHandler('topLeft')}>
+          {!isScreenShort && badges}
         </View>
-        <Legend />
+        <View style={styles.legend} onLayout={createLayoutHandler('bottomLeft')}>
+          {!isScreenShort && <Legend />}
+        </View>
+        <View style={styles.buttons} onLayout={createLayoutHandler('bottomRight')}>
+          <IconButton icon="locate-outline" label="Recentre the globe" onPress={recenterCamera} />
+          <IconButton
+            icon="layers-outline"
+            label="Layers"
+            onPress={() => setIsLayersSheetOpen(true)}
+          />
+        </View>
+        {isLayersSheetOpen && <LayersSheet onClose={() => setIsLayersSheetOpen(false)} />}
       </View>
-      <View style={styles.buttons}>
-        <IconButton icon="locate-outline" label="Recentre the globe" onPress={recenterCamera} />
-        <IconButton
-          icon="layers-outline"
-          label="Layers"
-          onPress={() => setIsLayersSheetOpen(true)}
-        />
-      </View>
-      {isLayersSheetOpen && <LayersSheet onClose={() => setIsLayersSheetOpen(false)} />}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
+  noteRow: { flexGrow: 0, flexShrink: 0 },
+  noteRowContent: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
   area: {
     flexGrow: 1,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    minHeight: MIN_HEIGHT,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  notes: {
-    flex: 1,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
+    minHeight: MIN_HEIGHT,
+    paddingRight: spacing.sm + MIN_TOUCH_SIZE + spacing.lg,
     pointerEvents: 'box-none',
   },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignSelf: 'stretch',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.lg,
     pointerEvents: 'box-none',
   },
-  buttons: { alignSelf: 'flex-end', gap: spacing.sm },
+  legend: {
+    maxWidth: '100%',
+    paddingLeft: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'none',
+  },
+  buttons: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    gap: spacing.sm,
+    paddingRight: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

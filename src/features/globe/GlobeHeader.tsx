@@ -5,15 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { WordmarkBar } from '@/components/WordmarkBar';
 import { OfflineBanner } from '@/features/forecast/OfflineBanner';
 import { ObserverChip } from '@/features/observer/ObserverChip';
+import { selectIsOffline } from '@/state/forecast';
+import { useAppSelector } from '@/state/hooks';
 import { useTheme } from '@/theme/ThemeContext';
 import { addOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
 import { Ticker } from './Ticker';
+import { useIsScreenShort } from './useIsScreenShort';
 
 /** The gradient keeps the text legible when a zoomed, sunlit Earth lies behind it. */
 export const GlobeHeader = memo(function GlobeHeader() {
   const { background } = useTheme().colors;
+  const isOffline = useAppSelector(selectIsOffline);
+  const isScreenShort = useIsScreenShort();
   return (
     <View>
       <LinearGradient
@@ -28,7 +33,7 @@ export const GlobeHeader = memo(function GlobeHeader() {
       <WordmarkBar>
         <ObserverChip />
       </WordmarkBar>
-      <Ticker />
+      {!(isOffline && isScreenShort) && <Ticker />}
       <View style={styles.banner}>
         <OfflineBanner />
       </View>

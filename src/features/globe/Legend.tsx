@@ -33,7 +33,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.button,

@@ -11,7 +11,7 @@ import { findGroundPosition } from './scene/picking';
 
 const VIEWPORT = { width: 390, height: 844, pixelRatio: 3 };
 const FRAME = { deltaMs: 16, viewport: VIEWPORT, isMotionReduced: false };
-const FREE_AREA = { x: 0, y: 100, width: 390, height: 400 };
+const FREE_AREA = { bounds: { x: 0, y: 100, width: 390, height: 400 }, obstacles: [] };
 const CENTER = { x: 195, y: 300 };
 
 function createCamera(position = { lat: 0, lon: 0 }) {

@@ -5,19 +5,28 @@ import { getLocalAxes } from '@/domain/geo/greatCircle';
 import type { GeoPosition } from '@/domain/geo/position';
 import { clamp } from '@/domain/math';
 import { SECOND_MS } from '@/domain/time/duration';
-import type { ScreenRect, ScreenSize } from '@/rendering/labels/screenSpace';
+import {
+  createFullArea,
+  type FreeArea,
+  type ScreenRect,
+  type ScreenSize,
+} from '@/rendering/labels/screenSpace';
 import type { Frame } from '@/rendering/types';
 
-// Distances are from the Earth's centre, in Earth radii.
-const MIN_DISTANCE = 1.05;
-const DEFAULT_DISTANCE = 3.6;
-const MAX_DISTANCE = 500;
+import {
+  computeFraming,
+  DEFAULT_DISTANCE,
+  type Framing,
+  getFocalLengthFactor,
+  MAX_DISTANCE,
+  MIN_DISTANCE,
+} from './framing';
+
+/** In Earth radii. */
 const SCENE_RADIUS = 2000;
 
 /** Depth precision depends almost only on the near plane, so it follows the altitude. */
 const NEAR_PLANE_ALTITUDE_FRACTION = 0.5;
-/** The Earth's share of the shorter side of the free area, at the default distance. */
-const EARTH_SIZE_FRACTION = 0.93;
 /** Above 1, so that three pinches span the range from the default distance to the maximum. */
 const ZOOM_EXPONENT = 1.5;
 const FLIGHT_DURATION_MS = 700;
@@ -37,11 +46,10 @@ interface Flight {
 /** Looks at the Earth's centre. Its orientation is a quaternion, so the poles are not special. */
 export class OrbitCamera extends PerspectiveCamera {
   distance = DEFAULT_DISTANCE;
-  /** The part of the canvas that no control covers. Null until it is measured. */
-  freeArea: ScreenRect | null = null;
+  /** Null until it is measured. */
+  freeArea: FreeArea | null = null;
 
-  /** The screen y of the Earth's centre, and the focal length, both in points. */
-  private framing: { centerY: number; focalLength: number } | null = null;
+  private framing: Framing | null = null;
   private readonly velocity = new Vector2();
   private flight: Flight | null = null;
   private readonly distanceListeners = new Set<() => void>();
@@ -56,7 +64,7 @@ export class OrbitCamera extends PerspectiveCamera {
     return () => this.distanceListeners.delete(listener);
   };
 
-  setFreeArea(freeArea: ScreenRect): void {
+  setFreeArea(freeArea: FreeArea): void {
     this.freeArea = freeArea;
     this.requestFrame();
   }
@@ -85,8 +93,11 @@ export class OrbitCamera extends PerspectiveCamera {
   dragSurface(deltaX: number, deltaY: number): void {
     if (!this.framing) return;
     // Far out the Earth is a few points wide, and following the finger would spin the sky.
-    const altitude = Math.min(this.distance - 1, 1.5 * DEFAULT_DISTANCE);
-    const angleRad = (Math.hypot(deltaX, deltaY) * altitude) / this.framing.focalLength;
+    const apparentAltitude = Math.min(
+      (this.distance - 1) / getFocalLengthFactor(this.distance),
+      1.5 * DEFAULT_DISTANCE,
+    );
+    const angleRad = (Math.hypot(deltaX, deltaY) * apparentAltitude) / this.framing.focalLength;
     this.rotateOnAxis(new Vector3(-deltaY, -deltaX, 0).normalize(), angleRad);
     this.requestFrame();
   }
@@ -132,7 +143,7 @@ export class OrbitCamera extends PerspectiveCamera {
   }
 
   private advanceFraming({ width, height }: ScreenSize, deltaMs: number): boolean {
-    const target = computeFraming(this.freeArea ?? { x: 0, y: 0, width, height });
+    const target = computeFraming((this.freeArea ?? createFullArea({ width, height })).bounds);
     const previous = this.framing ?? target;
     const decay = Math.exp(-deltaMs / FRAMING_DECAY_MS);
     const centerError = (previous.centerY - target.centerY) * decay;
@@ -141,7 +152,8 @@ export class OrbitCamera extends PerspectiveCamera {
     const focalLength = target.focalLength + focalError;
 
     this.framing = { centerY, focalLength };
-    this.fov = 2 * toDegrees(Math.atan(height / 2 / focalLength));
+    this.fov =
+      2 * toDegrees(Math.atan(height / 2 / (focalLength * getFocalLengthFactor(this.distance))));
     this.setViewOffset(width, height, 0, height / 2 - centerY, width, height);
     return Math.hypot(centerError, focalError) > 0.1;
   }
@@ -163,12 +175,4 @@ export class OrbitCamera extends PerspectiveCamera {
     this.dragSurface((x * deltaMs) / SECOND_MS, (y * deltaMs) / SECOND_MS);
     return true;
   }
-}
-
-function computeFraming({ y, width, height }: ScreenRect) {
-  const earthRadius = (EARTH_SIZE_FRACTION * Math.min(width, height)) / 2;
-  return {
-    centerY: y + height / 2,
-    focalLength: earthRadius * Math.sqrt(DEFAULT_DISTANCE ** 2 - 1),
-  };
 }

@@ -45,4 +45,11 @@ export function SkyToolbar({ cameraMode, sendEvent, onLayout }: SkyToolbarProps)
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  toolbar: {
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingRight: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+});

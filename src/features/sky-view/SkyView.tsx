@@ -6,8 +6,8 @@ import type { Observer } from '@/domain/stations/station';
 import { useSkySnapshot } from '@/features/compass/useSkySnapshot';
 import { EpochChip } from '@/features/forecast/EpochChip';
 import { ForecastBadges } from '@/features/forecast/ForecastBadges';
-import { useSatellites } from '@/features/satellites/useSatellites';
 import { useTimeline } from '@/features/timeline/useTimeline';
+import { useFreeArea } from '@/rendering/labels/useFreeArea';
 import { spacing } from '@/theme/tokens';
 
 import { SkyCanvas } from './SkyCanvas';
@@ -33,17 +33,12 @@ interface SkyViewProps {
 
 export function SkyView({ observer, request }: SkyViewProps) {
   const timeline = useTimeline();
-  const satellites = useSatellites();
   const snapshot = useSkySnapshot(observer, timeline.timeMs);
   const [interaction, sendEvent] = useReducer(reduceInteraction, INITIAL_INTERACTION);
   const { cameraMode, isLaserOn } = interaction;
   const text = useCardText(snapshot, interaction.selection);
-  const { input, createLayoutHandler } = useSkyInput(
-    snapshot,
-    timeline.stepIndex === 0,
-    satellites,
-    interaction,
-  );
+  const { freeArea, createLayoutHandler } = useFreeArea();
+  const input = useSkyInput(snapshot, timeline.stepIndex === 0, interaction, freeArea);
 
   const lightingElevationDeg = getLightingElevation(
     snapshot.sun.elevationDeg,
@@ -70,7 +65,7 @@ export function SkyView({ observer, request }: SkyViewProps) {
   };
 
   const showObject = useEffectEvent((object: SkyObject) => {
-    const selection = convertToSelection(object, satellites);
+    const selection = convertToSelection(object, input.satellites);
     if (selection) showSearchResult(selection);
   });
   useEffect(() => {
@@ -87,15 +82,15 @@ export function SkyView({ observer, request }: SkyViewProps) {
         sendEvent={sendEvent}
       />
       <SkyHeader observer={observer} timeMs={timeline.timeMs} onSearchResult={showSearchResult} />
-      <View style={styles.content} onLayout={createLayoutHandler('content')}>
-        <View style={styles.badges} onLayout={createLayoutHandler('badges')}>
+      <View style={styles.content} onLayout={createLayoutHandler('bounds')}>
+        <View style={styles.badges} onLayout={createLayoutHandler('topLeft')}>
           <ForecastBadges />
           <EpochChip />
         </View>
         <SkyToolbar
           cameraMode={cameraMode}
           sendEvent={sendEvent}
-          onLayout={createLayoutHandler('toolbar')}
+          onLayout={createLayoutHandler('topRight')}
         />
       </View>
       <SkyFooter
@@ -116,9 +111,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  badges: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
+  badges: {
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.lg,
+    pointerEvents: 'box-none',
+  },
 });

@@ -28,6 +28,8 @@ interface SunlitBodyInput {
 }
 
 interface SunlitBodyLayer extends Layer<SunlitBodyInput> {
+  /** Without this call the texture loads when the body is first drawn. */
+  loadTexture: () => void;
   /** Changes the light alone, which is much cheaper than `update`. */
   setSunDirection: (sunDirection: Vector) => void;
 }
@@ -59,15 +61,17 @@ const SURFACE_GLSL = /* glsl */ `
 
 /**
  * The Moon or a planet with radius 1, in its true orientation. The caller sets the position and
- * scale of `object`. The texture loads when the body is first drawn.
+ * scale of `object`.
  */
 export function createSunlitBodyLayer(context: RenderContext, body: SunlitBody): SunlitBodyLayer {
   const uSunDirection = { value: new Vector3() };
   const mesh = createSphereMesh(context, SURFACE_GLSL, { uSunDirection });
-  mesh.onBeforeRender = () => {
-    mesh.material.uniforms.uMap ??= context.loadTexture(SURFACE_MAPS[body]);
-  };
+  mesh.onBeforeRender = loadTexture;
   if (body === 'saturn') mesh.add(createSaturnRings(context, uSunDirection));
+
+  function loadTexture(): void {
+    mesh.material.uniforms.uMap ??= context.loadTexture(SURFACE_MAPS[body]);
+  }
 
   function setSunDirection(sunDirection: Vector): void {
     uSunDirection.value
@@ -78,6 +82,7 @@ export function createSunlitBodyLayer(context: RenderContext, body: SunlitBody):
 
   return {
     object: mesh,
+    loadTexture,
     setSunDirection,
     update({ timeMs, j2000ToWorld, sunDirection }) {
       const j2000ToBody = getJ2000ToBodyFixedMatrix(body, timeMs);

@@ -9,7 +9,7 @@ export interface LabelStyle {
 }
 
 export type LabelVariant =
-  'pin' | 'body' | 'star' | 'satellite' | 'rocket' | 'constellation' | 'compassPoint';
+  'pin' | 'body' | 'orbit' | 'star' | 'satellite' | 'rocket' | 'constellation' | 'compassPoint';
 
 export const LABEL_STYLES: Record<LabelVariant, LabelStyle> = {
   pin: {
@@ -20,6 +20,7 @@ export const LABEL_STYLES: Record<LabelVariant, LabelStyle> = {
     hasBackground: true,
   },
   body: { font: 'system', fontSize: 12, letterSpacing: 0, color: 'accentHighlight' },
+  orbit: { font: 'system', fontSize: 10, letterSpacing: 0, color: 'accent', hasBackground: true },
   star: { font: 'system', fontSize: 11, letterSpacing: 0, color: 'moon' },
   satellite: { font: 'system', fontSize: 10, letterSpacing: 0, color: 'info', hasBackground: true },
   rocket: { font: 'system', fontSize: 10, letterSpacing: 0, color: 'rocket', hasBackground: true },

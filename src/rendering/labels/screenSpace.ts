@@ -15,6 +15,12 @@ export interface ScreenSize {
 
 export type ScreenRect = ScreenPoint & ScreenSize;
 
+/** The part of a canvas between its header and its footer, and the controls within that part. */
+export interface FreeArea {
+  bounds: ScreenRect;
+  obstacles: readonly ScreenRect[];
+}
+
 const scratchVector = new Vector3();
 
 /** Null behind the camera. Call `camera.updateMatrixWorld()` after moving the camera. */
@@ -27,6 +33,15 @@ export function projectToScreen(
   if (scratchVector.z >= 0) return null;
   const { x, y } = scratchVector.applyMatrix4(camera.projectionMatrix);
   return { x: ((1 + x) / 2) * width, y: ((1 - y) / 2) * height };
+}
+
+/** The points on screen per radian at the camera's axis. */
+export function getFocalLength(camera: Camera, { height }: ScreenSize): number {
+  return (camera.projectionMatrix.elements[5] * height) / 2;
+}
+
+export function createFullArea({ width, height }: ScreenSize): FreeArea {
+  return { bounds: { x: 0, y: 0, width, height }, obstacles: [] };
 }
 
 export function createSquare({ x, y }: ScreenPoint, halfSize: number): ScreenRect {

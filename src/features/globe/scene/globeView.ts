@@ -9,7 +9,13 @@ import type { Observer } from '@/domain/stations/station';
 import { SPACE_LABEL_CAPACITIES, SpaceScene } from '@/features/space/scene/SpaceScene';
 import type { LabelPool } from '@/rendering/labels/LabelPool';
 import type { Label, LabelCapacities } from '@/rendering/labels/layOutLabels';
-import { createSquare, type ScreenPoint, type ScreenSize } from '@/rendering/labels/screenSpace';
+import {
+  createFullArea,
+  createSquare,
+  getFocalLength,
+  type ScreenPoint,
+  type ScreenSize,
+} from '@/rendering/labels/screenSpace';
 import { createBrightStarsLayer } from '@/rendering/layers/brightStarsLayer';
 import type { Layer, RenderContext, SceneView } from '@/rendering/types';
 
@@ -23,8 +29,9 @@ import type { OrbitCamera } from '../OrbitCamera';
 
 export const GLOBE_LABEL_CAPACITIES: LabelCapacities = { pin: 12, ...SPACE_LABEL_CAPACITIES };
 
-const LIMITING_MAGNITUDE = 6.6;
+const REFERENCE_MAGNITUDE = 6.6;
 // In points.
+const REFERENCE_FOCAL_LENGTH = 630;
 const PIN_RADIUS = 9;
 const PIN_LABEL_DISTANCE = 11;
 
@@ -39,17 +46,21 @@ export function createGlobeView(
   camera: OrbitCamera,
   labelPool: LabelPool,
 ): GlobeView {
+  const starLayer = createBrightStarsLayer(context);
   const auroraLayer = createAuroraLayer(context);
   const pinLayer = createPinLayer(context);
   const layers: Layer<GlobeLayerInput>[] = [
-    createStarLayer(context),
     createEarthLayer(context),
     createAtmosphereLayer(context),
     auroraLayer,
     pinLayer,
   ];
   const space = new SpaceScene(context, camera);
-  const scene = new Scene().add(space.object, ...layers.map((layer) => layer.object));
+  const scene = new Scene().add(
+    starLayer.object,
+    space.object,
+    ...layers.map((layer) => layer.object),
+  );
   let layerInput: GlobeLayerInput;
   let viewport: ScreenSize = { width: 1, height: 1 };
   let projectedPins: ProjectedPin[] = [];
@@ -64,18 +75,25 @@ export function createGlobeView(
         sunDirection: convertToUnitVector(getSubsolarPosition(input.timeMs)),
       };
       scene.background = new Color(input.backgroundColor);
+      starLayer.object.visible = input.layers.stars;
       layers.forEach((layer) => layer.update(layerInput));
     },
     prepareFrame(frame) {
       const isCameraMoving = camera.advanceFrame(frame);
       viewport = frame.viewport;
+      starLayer.update({
+        j2000ToWorld: layerInput.j2000ToWorld,
+        limitingMagnitude: getLimitingMagnitude(getFocalLength(camera, viewport)),
+      });
       projectedPins = pinLayer.projectPins(camera, viewport);
-      const { labels, obstacles } = space.prepareFrame(layerInput, frame);
-      labelPool.showLabels(
-        [...projectedPins.map(createPinLabel), ...labels],
-        camera.freeArea ?? { x: 0, y: 0, ...viewport },
-        [...projectedPins.map(({ anchor }) => createSquare(anchor, PIN_RADIUS)), ...obstacles],
-      );
+      const freeArea = camera.freeArea ?? createFullArea(viewport);
+      const { labels, obstacles } = space.prepareFrame(layerInput, frame, freeArea.bounds);
+      const pinRects = projectedPins.map(({ anchor }) => createSquare(anchor, PIN_RADIUS));
+      labelPool.showLabels([...projectedPins.map(createPinLabel), ...labels], freeArea.bounds, [
+        ...freeArea.obstacles,
+        ...pinRects,
+        ...obstacles,
+      ]);
       const isAuroraAnimating = auroraLayer.object.visible && !frame.isMotionReduced;
       return isCameraMoving || isAuroraAnimating || space.isFading;
     },
@@ -97,15 +115,9 @@ export function createGlobeView(
   };
 }
 
-function createStarLayer(context: RenderContext): Layer<GlobeLayerInput> {
-  const { object, update } = createBrightStarsLayer(context);
-  return {
-    object,
-    update({ j2000ToWorld, layers }) {
-      object.visible = layers.stars;
-      update({ j2000ToWorld, limitingMagnitude: LIMITING_MAGNITUDE });
-    },
-  };
+/** A shorter focal length packs the stars more densely, so fewer are drawn. */
+function getLimitingMagnitude(focalLength: number): number {
+  return REFERENCE_MAGNITUDE + 2.5 * Math.log10(focalLength / REFERENCE_FOCAL_LENGTH);
 }
 
 function getLabelId({ id, name }: Observer): string {

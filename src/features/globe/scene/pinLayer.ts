@@ -10,7 +10,7 @@ import { defaultPalette } from '@/theme/palettes';
 import { type GlobeLayerInput, type Pin, RENDER_ORDER } from './types';
 
 /** In Earth radii. From further away, the pins would cover the Earth. */
-const MAX_CAMERA_DISTANCE = 14;
+const MAX_CAMERA_DISTANCE = 12;
 const MAX_LABEL_LENGTH = 20;
 
 const SPRITE_GLSL = /* glsl */ `

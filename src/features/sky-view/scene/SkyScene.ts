@@ -4,6 +4,7 @@ import { rotateVector } from '@/domain/astronomy/frames';
 import { getLimitingMagnitude, NAKED_EYE_MAGNITUDE } from '@/domain/stars/tileSelection';
 import type { LabelPool } from '@/rendering/labels/LabelPool';
 import {
+  createFullArea,
   createSquare,
   projectToScreen,
   type ScreenPoint,
@@ -173,8 +174,7 @@ export class SkyScene implements SceneView<SkyInput> {
   }
 
   private updateOverlays(skyFrame: SkyFrame): void {
-    const { contentRect, obstacles } = skyFrame.input;
-    const bounds = contentRect ?? { x: 0, y: 0, ...this.viewport };
+    const { bounds, obstacles } = skyFrame.input.freeArea ?? createFullArea(this.viewport);
     const marker = getSelectionMarker(skyFrame, this.camera, bounds);
     const ringRects = marker?.kind === 'ring' ? [createSquare(marker, SELECTION_RING_RADIUS)] : [];
     const labels = this.listLabels(skyFrame);

@@ -6,7 +6,7 @@ import type { Satellite } from '@/domain/satellites/satellite';
 import type { Layers } from '@/domain/settings/settings';
 import type { StarView } from '@/domain/stars/tileSelection';
 import type { AuroraChance } from '@/domain/tonight/chance';
-import type { ScreenPoint, ScreenRect } from '@/rendering/labels/screenSpace';
+import type { FreeArea, ScreenPoint } from '@/rendering/labels/screenSpace';
 import type { Layer } from '@/rendering/types';
 
 import type { SkySelection } from '../model/selection';
@@ -25,10 +25,8 @@ export interface SkyInput {
   satellites: readonly Satellite[];
   selection: SkySelection | null;
   isLaserOn: boolean;
-  /** The area between the controls at the top and those at the bottom; null until it is laid out. */
-  contentRect: ScreenRect | null;
-  /** Controls within `contentRect`, which labels avoid. */
-  obstacles: readonly ScreenRect[];
+  /** Null until it is measured. */
+  freeArea: FreeArea | null;
 }
 
 /** What one frame shows. Directions are unit vectors in the world frame. */

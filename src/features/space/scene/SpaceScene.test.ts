@@ -8,6 +8,7 @@ import { createSatellites } from '@/domain/satellites/satellite';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { DAY_MS } from '@/domain/time/duration';
 import { OrbitCamera } from '@/features/globe/OrbitCamera';
+import { containsPoint } from '@/rendering/labels/screenSpace';
 import { DECAYING_TLE, GEOSYNCHRONOUS_TLE, ISS_TLE } from '@test/elementSets';
 import { NOW_MS } from '@test/fixtures';
 
@@ -15,9 +16,11 @@ import { SpaceScene } from './SpaceScene';
 import { placeBody } from './placeBody';
 
 const VIEWPORT = { width: 390, height: 520, pixelRatio: 3 };
+const BOUNDS = { x: 0, y: 0, width: 390, height: 520 };
 const FRAME = { deltaMs: 16, viewport: VIEWPORT, isMotionReduced: true };
 const SOLSTICE_NOON_MS = Date.parse('2027-06-21T12:02Z');
 
+const anyTime = fc.integer({ min: NOW_MS, max: Date.parse('2190-01-01') });
 const anyPosition = fc.record({
   lat: fc.integer({ min: -90, max: 90 }),
   lon: fc.integer({ min: -180, max: 180 }),
@@ -39,7 +42,10 @@ function drawScene({
   satellites = [],
   frame = FRAME,
 }) {
-  const scene = new SpaceScene({ sharedUniforms: {} }, createCamera(distance, position));
+  const scene = new SpaceScene(
+    { sharedUniforms: {}, loadTexture: jest.fn() },
+    createCamera(distance, position),
+  );
   const input = {
     timeMs,
     satellites,
@@ -47,7 +53,7 @@ function drawScene({
     j2000ToWorld: getJ2000ToEarthFixedMatrix(timeMs),
     sunDirection: convertToUnitVector(getSubsolarPosition(timeMs)),
   };
-  scene.prepareFrame(input, frame);
+  scene.prepareFrame(input, frame, BOUNDS);
   return scene;
 }
 
@@ -56,17 +62,29 @@ function findTarget(scene, name) {
 }
 
 test('every body fits a portrait screen at 500 radii, from any side and in any year', () => {
-  const anyTime = fc.integer({ min: NOW_MS, max: Date.parse('2190-01-01') });
   fc.assert(
     fc.property(anyPosition, anyTime, (position, timeMs) => {
       const targets = drawScene({ distance: 500, position, timeMs }).projectObjects();
-      expect(targets).toHaveLength(10);
+      expect(targets.filter(({ variant }) => variant === 'body')).toHaveLength(10);
       for (const { anchor, screenRadius } of targets) {
         const offset = Math.hypot(anchor.x - VIEWPORT.width / 2, anchor.y - VIEWPORT.height / 2);
         expect(offset + screenRadius).toBeLessThan(VIEWPORT.width / 2);
       }
     }),
     { numRuns: 40 },
+  );
+});
+
+test('another planet or its orbit is on screen at 21 radii, from any side and at any time', () => {
+  fc.assert(
+    fc.property(anyPosition, anyTime, (position, timeMs) =>
+      drawScene({ distance: 21, position, timeMs })
+        .projectObjects()
+        .some(
+          ({ text, anchor }) => /Venus|Mars|Mercury/.test(text) && containsPoint(BOUNDS, anchor),
+        ),
+    ),
+    { numRuns: 60 },
   );
 });
 

@@ -2,7 +2,7 @@ import { Group, MathUtils, type PerspectiveCamera } from 'three';
 
 import { clamp } from '@/domain/math';
 import type { LabelCapacities } from '@/rendering/labels/layOutLabels';
-import type { ScreenSize } from '@/rendering/labels/screenSpace';
+import type { ScreenRect } from '@/rendering/labels/screenSpace';
 import type { Frame, RenderContext } from '@/rendering/types';
 
 import { createEarthHaloLayer } from './earthHaloLayer';
@@ -25,7 +25,12 @@ import {
   type SpaceTarget,
 } from './types';
 
-export const SPACE_LABEL_CAPACITIES: LabelCapacities = { body: 10, satellite: 7, rocket: 8 };
+export const SPACE_LABEL_CAPACITIES: LabelCapacities = {
+  body: 10,
+  orbit: 3,
+  satellite: 7,
+  rocket: 8,
+};
 
 const FADE_DURATION_MS = 600;
 
@@ -37,8 +42,8 @@ interface LayerDefinition {
 /** In order of label priority. */
 const LAYER_DEFINITIONS: readonly LayerDefinition[] = [
   { createLayer: createEarthHaloLayer, isVisible: ({ fadeFraction }) => fadeFraction > 0 },
-  { createLayer: createPlanetsLayer, isVisible: ({ fadeFraction }) => fadeFraction > 0 },
   { createLayer: createSunMoonLayer, isVisible: () => true },
+  { createLayer: createPlanetsLayer, isVisible: ({ fadeFraction }) => fadeFraction > 0 },
   {
     createLayer: createSatellitesLayer,
     isVisible: ({ input, fadeFraction }) =>
@@ -64,7 +69,7 @@ export class SpaceScene {
     labelledTargets: [],
   }));
   private fadeProgress = 0;
-  private lastFrame: (SpaceFrame & { viewport: ScreenSize }) | null = null;
+  private lastFrame: SpaceFrame | null = null;
 
   constructor(
     private readonly context: RenderContext,
@@ -79,11 +84,15 @@ export class SpaceScene {
     return this.camera.position.length() > SPACE_VIEW_DISTANCE;
   }
 
-  prepareFrame(input: SpaceInput, { deltaMs, viewport, isMotionReduced }: Frame): SpaceLabels {
+  prepareFrame(
+    input: SpaceInput,
+    { deltaMs, viewport, isMotionReduced }: Frame,
+    bounds: ScreenRect,
+  ): SpaceLabels {
     const step = isMotionReduced ? 1 : deltaMs / FADE_DURATION_MS;
     this.fadeProgress = clamp(this.fadeProgress + (this.isCameraInSpace ? step : -step), 0, 1);
     const fadeFraction = MathUtils.smoothstep(this.fadeProgress, 0, 1);
-    const frame = { input, camera: this.camera, fadeFraction, viewport };
+    const frame = { input, camera: this.camera, fadeFraction, viewport, bounds };
     this.lastFrame = frame;
 
     for (const slot of this.slots) this.prepareLayer(slot, frame);

@@ -7,8 +7,8 @@ import { placeBody } from './placeBody';
 import type { SpaceLayer } from './types';
 
 /** Camera distances in Earth radii. */
-const FADE_START_DISTANCE = 70;
-const FADE_END_DISTANCE = 260;
+const FADE_START_DISTANCE = 50;
+const FADE_END_DISTANCE = 170;
 
 const SURFACE_GLSL = /* glsl */ `
   uniform float uOpacity;

@@ -7,23 +7,23 @@ import { SATURN_RING_RADIUS } from '@/rendering/bodies/saturnRings';
 import type { SpaceTarget } from './types';
 
 const REFERENCE_DISTANCE = 500;
-/** In Earth radii at `REFERENCE_DISTANCE`, where one is about 1.25 points. */
+/** In Earth radii at `REFERENCE_DISTANCE`, where one is about 0.75 points. */
 const REFERENCE_RADII: Record<CelestialBody | 'earth', number> = {
-  sun: 8,
-  moon: 2.2,
-  mercury: 3.6,
-  venus: 4.8,
-  earth: 4.4,
-  mars: 4.6,
-  jupiter: 10,
-  saturn: 7.2,
-  uranus: 6.8,
-  neptune: 6.6,
+  sun: 10,
+  moon: 3,
+  mercury: 4.4,
+  venus: 6,
+  earth: 5.6,
+  mars: 6,
+  jupiter: 16,
+  saturn: 12,
+  uranus: 11.4,
+  neptune: 11,
 };
 /** Below 1, so that a body grows on screen as the camera approaches, but only slowly. */
 const SIZE_EXPONENT = 0.72;
-/** In near plane distances: clear of that plane up to the screen's corners, yet before the Earth. */
-const MIN_RELATIVE_DISTANCE = 1.8;
+/** In near plane distances: clear of that plane, yet before the Earth. */
+const MIN_RELATIVE_DEPTH = 1.8;
 const FRONT_LIGHT_WEIGHT = 1.3;
 
 interface BodyPlacement {
@@ -43,7 +43,8 @@ export function placeBody(
   const radius =
     sizeFactor * REFERENCE_RADII[body] * (distance / REFERENCE_DISTANCE) ** SIZE_EXPONENT;
   // Scaling about the camera changes the depth of the mesh and not its picture.
-  const depthScale = Math.max(1, (MIN_RELATIVE_DISTANCE * camera.near) / distance);
+  const depth = -new Vector3(...position).applyMatrix4(camera.matrixWorldInverse).z;
+  const depthScale = depth > 0 ? Math.max(1, (MIN_RELATIVE_DEPTH * camera.near) / depth) : 1;
   mesh.position.copy(camera.position).addScaledVector(offset, depthScale);
   mesh.scale.setScalar(radius * depthScale);
 

@@ -1,17 +1,18 @@
 import { Group } from 'three';
 
-import { PLANETS } from '@/domain/astronomy/celestialBody';
+import { getBodyName, PLANETS } from '@/domain/astronomy/celestialBody';
 import { rotateVector } from '@/domain/astronomy/frames';
 import { subtractVectors, type Vector } from '@/domain/geo/vector';
 import { createSunlitBodyLayer } from '@/rendering/bodies/sunlitBodyLayer';
+import { containsPoint, projectToScreen } from '@/rendering/labels/screenSpace';
 import { setObjectRotation } from '@/rendering/layers/celestialSphere';
 import type { RenderContext } from '@/rendering/types';
 import { defaultPalette } from '@/theme/palettes';
 
 import { createOrbitLines } from './orbitLines';
 import { addFrontLight, placeBody } from './placeBody';
-import type { SpaceLayer } from './types';
-import { getCompressedState } from '../compressedOrbits';
+import type { SpaceLayer, SpaceTarget } from './types';
+import { getCompressedState, getOrbitPoint } from '../compressedOrbits';
 
 const EARTH_ORBIT_OPACITY = 1;
 const PLANET_ORBIT_OPACITY = 0.8;
@@ -21,8 +22,12 @@ export function createPlanetsLayer(context: RenderContext): SpaceLayer {
   const uOpacity = { value: 0 };
   const orbits = createOrbitLines(context, { color: defaultPalette.accent, width: 1.1, uOpacity });
   const planets = PLANETS.map((body) => ({ body, ...createSunlitBodyLayer(context, body) }));
+  // All at once, so that no planet enters the view before its texture.
+  planets.forEach((planet) => planet.loadTexture());
   let sunPosition: Vector;
   let positions: Vector[];
+  /** Labelled in place of the planets that are out of view. */
+  let orbitTargets: SpaceTarget[];
 
   return {
     object: new Group().add(orbits.object, ...planets.map(({ object }) => object)),
@@ -35,6 +40,14 @@ export function createPlanetsLayer(context: RenderContext): SpaceLayer {
       sunPosition = convertToWorld([0, 0, 0]);
       positions = planetStates.map(({ position }) => convertToWorld(position));
       planets.forEach((planet) => planet.update(input));
+      orbitTargets = PLANETS.map((body, index) => ({
+        id: `orbit ${body}`,
+        object: { kind: 'body', body },
+        position: convertToWorld(getOrbitPoint(planetStates[index], earthState.position)),
+        radius: 0,
+        text: `Orbit of ${getBodyName(body)}`,
+        variant: 'orbit',
+      }));
 
       const states = [earthState, ...planetStates];
       orbits.object.position.set(...sunPosition);
@@ -45,12 +58,14 @@ export function createPlanetsLayer(context: RenderContext): SpaceLayer {
         opacities: Float32Array.of(EARTH_ORBIT_OPACITY, ...PLANETS.map(() => PLANET_ORBIT_OPACITY)),
       });
     },
-    prepareFrame({ camera, fadeFraction }) {
+    prepareFrame({ camera, fadeFraction, viewport, bounds }) {
       uOpacity.value = fadeFraction;
       return planets.map(({ body, object, setSunDirection }, index) => {
         const position = positions[index];
         setSunDirection(addFrontLight(subtractVectors(sunPosition, position), camera, 1));
-        return placeBody(object, camera, { body, position, sizeFactor: fadeFraction });
+        const target = placeBody(object, camera, { body, position, sizeFactor: fadeFraction });
+        const point = projectToScreen(position, camera, viewport);
+        return point && containsPoint(bounds, point) ? target : orbitTargets[index];
       });
     },
   };

@@ -4,6 +4,7 @@ import type { Vector } from '@/domain/geo/vector';
 import type { Label } from '@/rendering/labels/layOutLabels';
 import {
   createSquare,
+  getFocalLength,
   projectToScreen,
   type ScreenPoint,
   type ScreenRect,
@@ -36,7 +37,7 @@ function projectSphere(
   viewport: ScreenSize,
 ): ScreenDisc | null {
   const anchor = projectToScreen(position, camera, viewport);
-  const focalLength = (camera.projectionMatrix.elements[5] * viewport.height) / 2;
+  const focalLength = getFocalLength(camera, viewport);
   const distance = camera.position.distanceTo(new Vector3(...position));
   return anchor && { anchor, screenRadius: (radius * focalLength) / distance };
 }

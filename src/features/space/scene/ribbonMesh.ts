@@ -15,7 +15,7 @@ const VARYINGS_GLSL = /* glsl */ `
 /** The ribbon is wider than its line, which leaves room to smooth the edges without MSAA. */
 const DRAW_RIBBON_GLSL = /* glsl */ `
   ${VARYINGS_GLSL}
-  const float HALF_WIDTH_RAD = 0.004;
+  const float HALF_WIDTH_RAD = 0.006;
 
   void drawRibbon(vec3 point, vec3 tangent, float side, float opacity) {
     vec3 viewPoint = (modelViewMatrix * vec4(point, 1.0)).xyz;

@@ -22,7 +22,7 @@ const STYLES = {
   low: { markerRadius: 0.75, orbitOpacity: 0.025 },
 };
 /** In Earth radii. From further away a finger cannot tell one satellite from another. */
-const MAX_TARGET_DISTANCE = 70;
+const MAX_TARGET_DISTANCE = 45;
 /** In Earth radii. A tap on the ISS opens it, and not a docked or passing spacecraft. */
 const MIN_TARGET_SEPARATION = 0.3;
 const HIGH_LABEL_COUNT = 4;

@@ -17,9 +17,9 @@ import { getCompressedState } from '../compressedOrbits';
 const DISTANT_SUN_DISTANCE = 1200;
 const COMPRESSED_MOON_DISTANCE = 7.6;
 /** From further away the Moon's label would seem to name the Earth. */
-const MAX_MOON_LABEL_DISTANCE = 200;
+const MAX_MOON_LABEL_DISTANCE = 120;
 /** Makes the Moon look as large as the Sun from near the Earth. */
-const DISTANT_MOON_SIZE_FACTOR = 2;
+const DISTANT_MOON_SIZE_FACTOR = 1.6;
 
 /** Interpolates the parallax, so that the body crosses the screen at an even pace. */
 function compressPosition(position: Vector, compressedDistance: number, fraction: number): Vector {

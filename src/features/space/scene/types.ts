@@ -6,6 +6,7 @@ import type { Satellite } from '@/domain/satellites/satellite';
 import type { Layers } from '@/domain/settings/settings';
 import type { SkyObject } from '@/domain/skyObject';
 import type { LabelVariant } from '@/rendering/labels/labelVariants';
+import type { ScreenRect, ScreenSize } from '@/rendering/labels/screenSpace';
 
 /** In Earth radii. Satellites and the solar system appear beyond this camera distance. */
 export const SPACE_VIEW_DISTANCE = 20;
@@ -23,6 +24,9 @@ export interface SpaceInput {
 export interface SpaceFrame {
   input: SpaceInput;
   camera: PerspectiveCamera;
+  viewport: ScreenSize;
+  /** The part of the viewport between the header and the card. */
+  bounds: ScreenRect;
   /** Eases from 0 to 1 after the camera passes `SPACE_VIEW_DISTANCE`. */
   fadeFraction: number;
 }
