@@ -1,89 +1,36 @@
-import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
-// The package's index installs a fake `document` and adds over 2 MB to the app.
-import Renderer from 'expo-three/build/Renderer';
-import { useEffect, useState } from 'react';
-import { type LayoutChangeEvent, PixelRatio, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type ComposedGesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { useIsScreenVisible } from '@/components/useIsScreenVisible';
-import { useTheme } from '@/theme/ThemeContext';
 
-import type { SceneHost } from './SceneHost';
-import type { Viewport } from './types';
+import { GlSurface, type GlSurfaceProps } from './GlSurface';
 
-/** Offered to screen readers in place of a gesture. */
-export interface CanvasAction {
-  label: string;
-  onPerform: () => void;
+interface SceneCanvasProps<Input> extends GlSurfaceProps<Input> {
+  /** Each of its gestures must set `runOnJS`: the three.js objects live on the JavaScript thread. */
+  gesture?: ComposedGesture;
+  /** Drawn over the picture. */
+  children?: ReactNode;
 }
 
-interface SceneCanvasProps<Input> {
-  host: SceneHost<Input>;
-  /** Memoize it: the view is updated whenever its identity changes. */
-  input: Input;
-  /** The spoken summary of the picture. */
-  summary: string;
-  actions?: readonly CanvasAction[];
-}
-
-/** Fills its parent with the host's view, and draws only while the screen is visible. */
-export function SceneCanvas<Input>(props: SceneCanvasProps<Input>) {
-  return (
-    <ErrorBoundary title="The 3D view could not be drawn">
-      <GlCanvas {...props} />
-    </ErrorBoundary>
+/** Fills its parent with a 3D view and its overlays, or with an error state. */
+export function SceneCanvas<Input>({
+  gesture,
+  children,
+  ...surfaceProps
+}: SceneCanvasProps<Input>) {
+  const picture = (
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <GlSurface {...surfaceProps} />
+      {children}
+    </View>
   );
-}
-
-function GlCanvas<Input>({ host, input, summary, actions }: SceneCanvasProps<Input>) {
-  const { isNightVision } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const isVisible = useIsScreenVisible();
-  const [viewport, setViewport] = useState<Viewport | null>(null);
-  const [renderError, setRenderError] = useState<Error | null>(null);
-
-  useEffect(() => {
-    if (viewport)
-      host.setProps({ input, viewport, appearance: { isNightVision, isMotionReduced } });
-  }, [host, input, viewport, isNightVision, isMotionReduced]);
-  useEffect(() => host.setRunning(isVisible), [host, isVisible]);
-  useEffect(() => () => host.detachSurface(), [host]);
-
-  // An error boundary sees only errors that are thrown during a React render.
-  if (renderError) throw renderError;
-  const reportError = (cause: unknown) =>
-    setRenderError(new Error(`Scene rendering failed: ${String(cause)}`, { cause }));
-
-  const attachContext = (gl: ExpoWebGLRenderingContext) => {
-    try {
-      const renderer = new Renderer({ gl });
-      // The native view is not opaque, and three would clear it with alpha 0.
-      renderer.setClearAlpha(1);
-      host.attachSurface({ renderer, presentFrame: () => gl.endFrameEXP() }, reportError);
-    } catch (error) {
-      reportError(error);
-    }
-  };
-
-  // gl.drawingBufferWidth is fixed when the context is created, so the size comes from the layout.
-  const updateViewport = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    const { width, height } = layout;
-    if (width > 0 && height > 0) setViewport({ width, height, pixelRatio: PixelRatio.get() });
-  };
-
+  // The boundary is outside the detector, whose tap would cancel a press on "Try again".
   return (
-    <GLView
-      accessible
-      role="img"
-      aria-label={summary}
-      accessibilityActions={actions?.map(({ label }) => ({ name: label, label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        actions?.find(({ label }) => label === nativeEvent.actionName)?.onPerform()
-      }
-      style={StyleSheet.absoluteFill}
-      onContextCreate={attachContext}
-      onLayout={updateViewport}
-    />
+    <View style={StyleSheet.absoluteFill}>
+      <ErrorBoundary title="The 3D view could not be drawn">
+        {gesture ? <GestureDetector gesture={gesture}>{picture}</GestureDetector> : picture}
+      </ErrorBoundary>
+    </View>
   );
 }

@@ -76,3 +76,10 @@ test('an error in a frame is reported once', () => {
   jest.advanceTimersByTime(10 * FRAME_MS);
   expect(reportError).toHaveBeenCalledTimes(1);
 });
+
+test('a shader that fails to compile on a destroyed context reports no error', () => {
+  const { gl, reportError } = startHost();
+  gl.isDestroyed = true;
+  jest.advanceTimersByTime(FRAME_MS);
+  expect(reportError).not.toHaveBeenCalled();
+});

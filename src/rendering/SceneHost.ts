@@ -79,7 +79,8 @@ export class SceneHost<Input, View extends SceneView<Input> = SceneView<Input>> 
       this.previousFrameMs = needsNextFrame ? frameMs : null;
       if (needsNextFrame) this.requestFrame();
     } catch (error) {
-      this.reportError?.(error);
+      // Android destroys the context of a hidden screen, and a frame can precede its replacement.
+      if (!this.session.isContextLost()) this.reportError?.(error);
     }
   };
 }

@@ -13,6 +13,12 @@ import type {
   Viewport,
 } from './types';
 
+/**
+ * Keeps the time precise in a 32-bit float. The aurora drifts by multiples of 0.001 hours of MLT per
+ * second, so it completes whole turns in this period and does not jump.
+ */
+const ANIMATION_PERIOD_MS = 24_000 * SECOND_MS;
+
 export interface Surface {
   renderer: WebGLRenderer;
   presentFrame: () => void;
@@ -33,6 +39,7 @@ export class SceneSession<Input, View extends SceneView<Input>> {
     uPixelRatio: { value: 1 },
     uAnimationSeconds: { value: 0 },
   };
+  private animationMs = 0;
   private previousProps: SceneProps<Input> | null = null;
 
   constructor(
@@ -59,13 +66,20 @@ export class SceneSession<Input, View extends SceneView<Input>> {
 
     this.sharedUniforms.uNightVision.value = Number(isNightVision);
     this.sharedUniforms.uPixelRatio.value = viewport.pixelRatio;
-    if (!isMotionReduced) this.sharedUniforms.uAnimationSeconds.value += deltaMs / SECOND_MS;
+    if (!isMotionReduced) this.animationMs = (this.animationMs + deltaMs) % ANIMATION_PERIOD_MS;
+    this.sharedUniforms.uAnimationSeconds.value = this.animationMs / SECOND_MS;
 
     this.textureQueue.uploadNextTexture(renderer);
     const needsNextFrame = this.view.prepareFrame({ deltaMs, viewport, isMotionReduced });
     renderer.render(this.view.scene, this.view.camera);
     presentFrame();
     return needsNextFrame;
+  }
+
+  /** expo-gl's `isContextLost` is always false, but its destroyed context answers no query. */
+  isContextLost(): boolean {
+    const gl = this.surface.renderer.getContext();
+    return !gl.getParameter(gl.VERSION);
   }
 
   dispose(): void {

@@ -17,6 +17,12 @@ export const DEGREES_PER_HOUR = 15;
 /** The three rows of a rotation matrix. */
 export type RotationMatrix = readonly [Vector, Vector, Vector];
 
+export const IDENTITY_ROTATION: RotationMatrix = [
+  [1, 0, 0],
+  [0, 1, 0],
+  [0, 0, 1],
+];
+
 export function rotateVector(matrix: RotationMatrix, vector: Vector): Vector {
   return [
     getDotProduct(matrix[0], vector),

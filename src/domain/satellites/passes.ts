@@ -35,7 +35,7 @@ export interface SatellitePass {
 }
 
 /** `neverRises` and `alwaysUp` hold for the next `PASS_SEARCH_DAYS`. */
-export type PassPrediction = SatellitePass | { kind: 'neverRises' } | { kind: 'alwaysUp' };
+type PassPrediction = SatellitePass | { kind: 'neverRises' } | { kind: 'alwaysUp' };
 
 interface TrackPoint extends PassPoint {
   /** Null once the satellite has decayed. */

@@ -1,6 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-
 import type { Observer } from '@/domain/stations/station';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 import { LabelOverlay } from '@/rendering/labels/LabelOverlay';
@@ -20,16 +17,14 @@ interface GlobeCanvasProps {
 export function GlobeCanvas({ scene, input, onPickObserver }: GlobeCanvasProps) {
   const gesture = useGlobeGestures(scene, onPickObserver);
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas
-          host={scene.host}
-          input={input}
-          summary={formatGlobeSummary(input)}
-          actions={listCameraActions(scene.camera)}
-        />
-        <LabelOverlay pool={scene.labelPool} />
-      </View>
-    </GestureDetector>
+    <SceneCanvas
+      host={scene.host}
+      input={input}
+      summary={formatGlobeSummary(input)}
+      gesture={gesture}
+      actions={listCameraActions(scene.camera)}
+    >
+      <LabelOverlay pool={scene.labelPool} />
+    </SceneCanvas>
   );
 }

@@ -39,7 +39,7 @@ test('any position that the camera opens on is at the centre of the free area', 
 test.each([1, 4, 100])('the ground follows the finger after a pinch by %d', (scale) => {
   const camera = createCamera();
   camera.zoomView(scale);
-  camera.dragSurface(20, -10);
+  camera.panView(20, -10);
   camera.advanceFrame(FRAME);
   expect(projectToScreen([1, 0, 0], camera, VIEWPORT)).toEqual({
     x: expect.closeTo(215, 0),
@@ -49,7 +49,7 @@ test.each([1, 4, 100])('the ground follows the finger after a pinch by %d', (sca
 
 test('a drag crosses the pole', () => {
   const camera = createCamera({ lat: 80, lon: 20 });
-  camera.dragSurface(0, 100);
+  camera.panView(0, 100);
   expect(getSubpoint(camera).lon).toBeCloseTo(-160);
 });
 

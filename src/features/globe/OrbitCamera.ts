@@ -1,16 +1,11 @@
-import { MathUtils, Matrix4, PerspectiveCamera, Quaternion, Vector2, Vector3 } from 'three';
+import { MathUtils, Matrix4, PerspectiveCamera, Quaternion, Vector3 } from 'three';
 
 import { toDegrees } from '@/domain/geo/angles';
 import { getLocalAxes } from '@/domain/geo/greatCircle';
 import type { GeoPosition } from '@/domain/geo/position';
 import { clamp } from '@/domain/math';
-import { SECOND_MS } from '@/domain/time/duration';
-import {
-  createFullArea,
-  type FreeArea,
-  type ScreenRect,
-  type ScreenSize,
-} from '@/rendering/labels/screenSpace';
+import { Inertia } from '@/rendering/camera/Inertia';
+import { createFullArea, type FreeArea, type ScreenSize } from '@/rendering/labels/screenSpace';
 import type { Frame } from '@/rendering/types';
 
 import {
@@ -32,8 +27,6 @@ const ZOOM_EXPONENT = 1.5;
 const FLIGHT_DURATION_MS = 700;
 const INERTIA_DECAY_MS = 400;
 const FRAMING_DECAY_MS = 90;
-/** In points per second. */
-const MIN_INERTIA_SPEED = 4;
 const VIEW_AXIS = new Vector3(0, 0, 1);
 
 interface Flight {
@@ -50,7 +43,7 @@ export class OrbitCamera extends PerspectiveCamera {
   freeArea: FreeArea | null = null;
 
   private framing: Framing | null = null;
-  private readonly velocity = new Vector2();
+  private readonly inertia = new Inertia(INERTIA_DECAY_MS, (x, y) => this.panView(x, y));
   private flight: Flight | null = null;
   private readonly distanceListeners = new Set<() => void>();
 
@@ -85,12 +78,12 @@ export class OrbitCamera extends PerspectiveCamera {
   }
 
   stopMotion(): void {
-    this.velocity.set(0, 0);
+    this.inertia.setVelocity(0, 0);
     this.flight = null;
   }
 
   /** Moves the ground below the camera by this many points. */
-  dragSurface(deltaX: number, deltaY: number): void {
+  panView(deltaX: number, deltaY: number): void {
     if (!this.framing) return;
     // Far out the Earth is a few points wide, and following the finger would spin the sky.
     const apparentAltitude = Math.min(
@@ -104,7 +97,7 @@ export class OrbitCamera extends PerspectiveCamera {
 
   /** Continues a drag. Velocities are in points per second. */
   startInertia(velocityX: number, velocityY: number): void {
-    this.velocity.set(velocityX, velocityY);
+    this.inertia.setVelocity(velocityX, velocityY);
     this.requestFrame();
   }
 
@@ -122,12 +115,11 @@ export class OrbitCamera extends PerspectiveCamera {
   }
 
   /** Updates the matrices for a frame. Returns true while the camera keeps moving by itself. */
-  advanceFrame({ deltaMs, viewport, isMotionReduced }: Frame): boolean {
-    const transitionMs = isMotionReduced ? Infinity : deltaMs;
-    if (isMotionReduced) this.velocity.set(0, 0);
-    const isReframing = this.advanceFraming(viewport, transitionMs);
+  advanceFrame(frame: Frame): boolean {
+    const transitionMs = frame.isMotionReduced ? Infinity : frame.deltaMs;
+    const isReframing = this.advanceFraming(frame.viewport, transitionMs);
     const isFlying = this.advanceFlight(transitionMs);
-    const hasInertia = this.advanceInertia(deltaMs);
+    const hasInertia = this.inertia.advanceFrame(frame);
 
     this.position.set(0, 0, this.distance).applyQuaternion(this.quaternion.normalize());
     this.near = NEAR_PLANE_ALTITUDE_FRACTION * (this.distance - 1);
@@ -167,12 +159,5 @@ export class OrbitCamera extends PerspectiveCamera {
     this.setDistance(DEFAULT_DISTANCE * (startDistance / DEFAULT_DISTANCE) ** (1 - fraction));
     if (fraction === 1) this.flight = null;
     return fraction < 1;
-  }
-
-  private advanceInertia(deltaMs: number): boolean {
-    if (this.velocity.length() < MIN_INERTIA_SPEED) return false;
-    const { x, y } = this.velocity.multiplyScalar(Math.exp(-deltaMs / INERTIA_DECAY_MS));
-    this.dragSurface((x * deltaMs) / SECOND_MS, (y * deltaMs) / SECOND_MS);
-    return true;
   }
 }

@@ -1,12 +1,12 @@
 import { getEnabledModels } from '@/domain/aurora/ovalModel';
 import { formatKp } from '@/domain/forecast/kpText';
 import { LAYER_OPTIONS } from '@/features/layers/layerOptions';
-import type { CanvasAction } from '@/rendering/SceneCanvas';
+import type { CanvasAction } from '@/rendering/GlSurface';
+import { listZoomActions } from '@/rendering/camera/cameraControls';
 
 import type { OrbitCamera } from './OrbitCamera';
 import type { GlobeInput } from './scene/types';
 
-const ZOOM_STEP = 2;
 /** In points. */
 const DRAG_STEP = 100;
 
@@ -21,11 +21,10 @@ export function formatGlobeSummary({ kp, layers }: GlobeInput): string {
 /** A screen reader's equivalents of the drag and pinch gestures. */
 export function listCameraActions(camera: OrbitCamera): CanvasAction[] {
   return [
-    { label: 'Zoom in', onPerform: () => camera.zoomView(ZOOM_STEP) },
-    { label: 'Zoom out', onPerform: () => camera.zoomView(1 / ZOOM_STEP) },
-    { label: 'Rotate left', onPerform: () => camera.dragSurface(-DRAG_STEP, 0) },
-    { label: 'Rotate right', onPerform: () => camera.dragSurface(DRAG_STEP, 0) },
-    { label: 'Rotate up', onPerform: () => camera.dragSurface(0, -DRAG_STEP) },
-    { label: 'Rotate down', onPerform: () => camera.dragSurface(0, DRAG_STEP) },
+    ...listZoomActions(camera),
+    { label: 'Rotate left', onPerform: () => camera.panView(-DRAG_STEP, 0) },
+    { label: 'Rotate right', onPerform: () => camera.panView(DRAG_STEP, 0) },
+    { label: 'Rotate up', onPerform: () => camera.panView(0, -DRAG_STEP) },
+    { label: 'Rotate down', onPerform: () => camera.panView(0, DRAG_STEP) },
   ];
 }

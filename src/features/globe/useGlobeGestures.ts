@@ -5,6 +5,7 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { formatPosition } from '@/domain/geo/format';
 import type { Observer } from '@/domain/stations/station';
 import { findTimeZone } from '@/domain/stations/timeZone';
+import { createPanGesture, createPinchGesture } from '@/rendering/camera/cameraControls';
 import { useServices } from '@/services/ServicesContext';
 
 import type { OrbitCamera } from './OrbitCamera';
@@ -13,7 +14,6 @@ import type { GlobeScene } from './useGlobeScene';
 /** Fingers turn a little in every pinch. */
 const MIN_ROTATION_RAD = 0.2;
 
-/** Every gesture runs on the JavaScript thread, where the three.js objects live. */
 export function useGlobeGestures(
   { host, camera }: GlobeScene,
   onPickObserver: (observer: Observer) => void,
@@ -52,17 +52,8 @@ export function useGlobeGestures(
 }
 
 function createCameraGesture(camera: OrbitCamera): ComposedGesture {
-  const pan = Gesture.Pan()
-    .withTestId('globe-pan')
-    .runOnJS(true)
-    .averageTouches(true)
-    .onBegin(() => camera.stopMotion())
-    .onChange(({ changeX, changeY }) => camera.dragSurface(changeX, changeY))
-    .onEnd(({ velocityX, velocityY }) => camera.startInertia(velocityX, velocityY));
-  const pinch = Gesture.Pinch()
-    .withTestId('globe-pinch')
-    .runOnJS(true)
-    .onChange(({ scaleChange }) => camera.zoomView(scaleChange));
+  const pan = createPanGesture(camera).withTestId('globe-pan');
+  const pinch = createPinchGesture(camera).withTestId('globe-pinch');
   const roll = Gesture.Rotation()
     .runOnJS(true)
     .onChange(({ rotation, rotationChange }) => {

@@ -1,8 +1,12 @@
 import { type Dispatch, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 
 import { SceneCanvas } from '@/rendering/SceneCanvas';
+import {
+  createPanGesture,
+  createPinchGesture,
+  listZoomActions,
+} from '@/rendering/camera/cameraControls';
 import { LabelOverlay } from '@/rendering/labels/LabelOverlay';
 
 import { SelectionMarkerView } from './SelectionMarkerView';
@@ -11,7 +15,6 @@ import type { SkyCamera } from './scene/SkyCamera';
 import type { SkyInput } from './scene/types';
 import type { SkySceneHandle } from './useSkyScene';
 
-const ZOOM_STEP = 2;
 const PAN_STEP_POINTS = 150;
 
 interface SkyCanvasProps {
@@ -28,46 +31,36 @@ export function SkyCanvas({ scene, input, summary, cameraMode, sendEvent }: SkyC
     [scene, cameraMode, sendEvent],
   );
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas
-          host={scene.host}
-          input={input}
-          summary={summary}
-          actions={listCameraActions(scene.skyCamera, sendEvent)}
-        />
-        <LabelOverlay pool={scene.labelPool} />
-        <SelectionMarkerView marker={scene.marker} hasReticle={cameraMode !== 'tracking'} />
-      </View>
-    </GestureDetector>
+    <SceneCanvas
+      host={scene.host}
+      input={input}
+      summary={summary}
+      gesture={gesture}
+      actions={listCameraActions(scene.skyCamera, sendEvent)}
+    >
+      <LabelOverlay pool={scene.labelPool} />
+      <SelectionMarkerView marker={scene.marker} hasReticle={cameraMode !== 'tracking'} />
+    </SceneCanvas>
   );
 }
 
-/** Every gesture runs on the JavaScript thread, where the three.js objects live. */
 function createGesture(
   { host, skyCamera }: SkySceneHandle,
   cameraMode: CameraMode,
   sendEvent: Dispatch<InteractionEvent>,
 ) {
-  const pan = Gesture.Pan()
+  const pan = createPanGesture(skyCamera)
     .withTestId('sky-pan')
-    .runOnJS(true)
-    .averageTouches(true)
     .onStart(({ numberOfPointers }) => {
       // One finger takes over from tracking or the phone's motion; a pinch does not.
       if (numberOfPointers === 1) skyCamera.setMode('manual');
     })
-    .onChange(({ changeX, changeY }) => skyCamera.panView(changeX, changeY))
-    .onEnd(({ velocityX, velocityY }) => {
-      skyCamera.startInertia(velocityX, velocityY);
+    .onFinalize(() => {
       // React learns of the new mode only now, so that nothing renders during the drag.
       if (skyCamera.getMode() !== cameraMode)
         sendEvent({ type: 'setCameraMode', cameraMode: skyCamera.getMode() });
     });
-  const pinch = Gesture.Pinch()
-    .withTestId('sky-pinch')
-    .runOnJS(true)
-    .onChange(({ scaleChange }) => skyCamera.zoomView(scaleChange));
+  const pinch = createPinchGesture(skyCamera).withTestId('sky-pinch');
   const tap = Gesture.Tap()
     .withTestId('sky-tap')
     .runOnJS(true)
@@ -85,8 +78,7 @@ function listCameraActions(skyCamera: SkyCamera, sendEvent: Dispatch<Interaction
     sendEvent({ type: 'setCameraMode', cameraMode: 'manual' });
   };
   return [
-    { label: 'Zoom in', onPerform: () => skyCamera.zoomView(ZOOM_STEP) },
-    { label: 'Zoom out', onPerform: () => skyCamera.zoomView(1 / ZOOM_STEP) },
+    ...listZoomActions(skyCamera),
     { label: 'Look left', onPerform: () => panView(PAN_STEP_POINTS, 0) },
     { label: 'Look right', onPerform: () => panView(-PAN_STEP_POINTS, 0) },
     { label: 'Look up', onPerform: () => panView(0, PAN_STEP_POINTS) },

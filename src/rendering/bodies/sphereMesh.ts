@@ -1,5 +1,6 @@
 import { type IUniform, Mesh, SphereGeometry } from 'three';
 
+import { LIMB_COVERAGE_GLSL } from '../coverageGlsl';
 import { createMaterial } from '../createMaterial';
 import type { RenderContext } from '../types';
 
@@ -22,15 +23,13 @@ const VERTEX_SHADER = /* glsl */ `
 `;
 
 const FRAGMENT_MAIN_GLSL = /* glsl */ `
+  ${LIMB_COVERAGE_GLSL}
   ${VARYINGS_GLSL}
 
   void main() {
     float viewCosine = max(dot(normalize(vViewNormal), -normalize(vViewPosition)), 0.0);
-    // The square falls linearly towards the limb, so it gives a smooth edge without MSAA.
-    float limbDistance = viewCosine * viewCosine - 0.006;
-    float coverage = clamp(limbDistance / max(fwidth(limbDistance), 1e-6), 0.0, 1.0);
     vec3 color = getSurfaceColor(normalize(vBodyPosition), viewCosine);
-    gl_FragColor = vec4(applyNightVision(min(color, 1.0)), coverage);
+    gl_FragColor = vec4(applyNightVision(min(color, 1.0)), getLimbCoverage(viewCosine, 0.006));
   }
 `;
 

@@ -18,7 +18,7 @@ import { createSphereMesh } from './sphereMesh';
 import { SAMPLE_EQUIRECTANGULAR_GLSL, setObjectRotation } from '../layers/celestialSphere';
 import type { Layer, RenderContext } from '../types';
 
-export type SunlitBody = Planet | 'moon';
+type SunlitBody = Planet | 'moon';
 
 interface SunlitBodyInput {
   timeMs: number;

@@ -3,7 +3,7 @@ import { type Label, type LabelCapacities, layOutLabels, type PlacedLabel } from
 import { containsPoint, type ScreenPoint, type ScreenRect, type ScreenSize } from './screenSpace';
 
 /** Receives the changes of one slot. */
-export interface SlotListener {
+interface SlotListener {
   setContent: (content: ScreenSize & { text: string }) => void;
   /** Null hides the slot. */
   setPosition: (position: ScreenPoint | null) => void;

@@ -1,6 +1,6 @@
 import type { ColorName } from '@/theme/palettes';
 
-export interface LabelStyle {
+interface LabelStyle {
   font: 'system' | 'display';
   fontSize: number;
   letterSpacing: number;

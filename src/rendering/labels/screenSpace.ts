@@ -1,4 +1,4 @@
-import { type Camera, Vector3 } from 'three';
+import { type Camera, type Ray, Raycaster, Vector2, Vector3 } from 'three';
 
 import type { Vector } from '@/domain/geo/vector';
 
@@ -33,6 +33,17 @@ export function projectToScreen(
   if (scratchVector.z >= 0) return null;
   const { x, y } = scratchVector.applyMatrix4(camera.projectionMatrix);
   return { x: ((1 + x) / 2) * width, y: ((1 - y) / 2) * height };
+}
+
+/** The line of sight through a point on screen: the inverse of `projectToScreen`. */
+export function getSightRay(
+  { x, y }: ScreenPoint,
+  camera: Camera,
+  { width, height }: ScreenSize,
+): Ray {
+  const raycaster = new Raycaster();
+  raycaster.setFromCamera(new Vector2((2 * x) / width - 1, 1 - (2 * y) / height), camera);
+  return raycaster.ray;
 }
 
 /** The points on screen per radian at the camera's axis. */

@@ -12,7 +12,7 @@ import { DRAW_STAR_GLSL, STAR_FRAGMENT_SHADER } from './starShader';
 import { createMaterial } from '../createMaterial';
 import type { Layer, RenderContext } from '../types';
 
-export interface StarsInput {
+interface StarsInput {
   j2000ToWorld: RotationMatrix;
   /** The faintest star drawn: 6.5 for a dark sky. A lower value also dims the brighter ones. */
   limitingMagnitude: number;

@@ -24,7 +24,8 @@ export const PROJECT_DIRECTION_GLSL = /* glsl */ `
 /** The color at a unit vector on a map with longitude −180° at its left edge. */
 export const SAMPLE_EQUIRECTANGULAR_GLSL = /* glsl */ `
   vec3 sampleEquirectangular(sampler2D map, vec3 direction) {
-    vec2 angles = vec2(atan(direction.y, direction.x), asin(clamp(direction.z, -1.0, 1.0)));
+    // The offset avoids atan(0, 0) at the poles, which is undefined.
+    vec2 angles = vec2(atan(direction.y, direction.x + 1e-12), asin(clamp(direction.z, -1.0, 1.0)));
     vec2 coordinates = degrees(angles) / vec2(360.0, 180.0) + 0.5;
     // The jump of 1 at the antimeridian would select the smallest mipmap and draw a seam.
     vec2 xGradient = dFdx(coordinates);

@@ -1,4 +1,6 @@
-import { InstancedBufferAttribute, InstancedBufferGeometry, PlaneGeometry } from 'three';
+import { InstancedBufferAttribute } from 'three';
+
+import { createInstancedStrip } from '../createInstancedStrip';
 
 interface StripLayout {
   /** Per hemisphere. */
@@ -9,17 +11,14 @@ interface StripLayout {
 
 /**
  * Strips around both magnetic poles, for a vertex shader to position with `OVAL_GLSL`; their mesh
- * needs `frustumCulled = false`. `position.x` runs from 0 to 1 along a strip and `position.y` across
+ * needs `setFixedRenderOrder`. `position.x` runs from 0 to 1 along a strip and `position.y` across
  * it. `aHemisphere` is 1 or -1, and `aStripFraction` spaces the strips evenly between 0 and 1.
  */
 export function createOvalStrips({ stripCount, columnCount, rowCount }: StripLayout) {
-  const plane = new PlaneGeometry(1, 1, columnCount, rowCount).translate(0.5, 0.5, 0);
   const fractions = Array.from({ length: stripCount }, (_, index) => (index + 0.5) / stripCount);
   const hemispheres = [1, -1].flatMap((sign) => fractions.map(() => sign));
 
-  const geometry = new InstancedBufferGeometry()
-    .setIndex(plane.index)
-    .setAttribute('position', plane.getAttribute('position'))
+  const geometry = createInstancedStrip(columnCount, rowCount)
     .setAttribute('aHemisphere', createInstanceAttribute(hemispheres))
     .setAttribute('aStripFraction', createInstanceAttribute([...fractions, ...fractions]));
   geometry.instanceCount = hemispheres.length;

@@ -4,6 +4,7 @@ import { CUSP_ALTITUDE_KM, CUSP_END_MLT_HOURS, CUSP_START_MLT_HOURS } from '@/do
 import { AURORA_ALTITUDE_KM } from '@/domain/aurora/oval';
 import { OVAL_MODEL_IDS, type OvalModelId } from '@/domain/aurora/ovalModel';
 import { createColorUniform, createMaterial } from '@/rendering/createMaterial';
+import { setFixedRenderOrder } from '@/rendering/layers/celestialSphere';
 import { MagneticFrame } from '@/rendering/oval/MagneticFrame';
 import { OvalProfile } from '@/rendering/oval/OvalProfile';
 import { createOvalStrips } from '@/rendering/oval/ovalGeometry';
@@ -103,9 +104,7 @@ function createEmissionLayer(
       side: DoubleSide,
     });
     const mesh = new Mesh(createOvalStrips({ stripCount, columnCount, rowCount }), material);
-    mesh.frustumCulled = false;
-    mesh.renderOrder = RENDER_ORDER.aurora;
-    return mesh;
+    return setFixedRenderOrder(mesh, RENDER_ORDER.aurora);
   });
   const group = new Group().add(...meshes);
 

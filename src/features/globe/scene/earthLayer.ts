@@ -1,6 +1,8 @@
 import { Mesh, SphereGeometry, Vector3 } from 'three';
 
+import { LIMB_COVERAGE_GLSL } from '@/rendering/coverageGlsl';
 import { createMaterial } from '@/rendering/createMaterial';
+import { setFixedRenderOrder } from '@/rendering/layers/celestialSphere';
 import type { Layer, RenderContext } from '@/rendering/types';
 import dayMap from '@assets/textures/earth-day.jpg';
 import lightsAndWaterMap from '@assets/textures/earth-lights-water.png';
@@ -19,6 +21,7 @@ const VERTEX_SHADER = /* glsl */ `
 `;
 
 const FRAGMENT_SHADER = /* glsl */ `
+  ${LIMB_COVERAGE_GLSL}
   uniform sampler2D uDayMap;
   uniform sampler2D uLightsAndWaterMap;
   uniform vec3 uSunDirection;
@@ -55,9 +58,7 @@ const FRAGMENT_SHADER = /* glsl */ `
     float lights = uCityLights * masks.r * (1.0 - smoothstep(-0.14, 0.0, sunSine));
     color += lights * mix(vec3(1.0, 0.58, 0.2), vec3(1.0, 0.76, 0.4), lights);
 
-    // The square of the view cosine falls linearly towards the limb: a smooth edge without MSAA.
-    float limbDistance = pow(max(dot(normal, viewDirection), 0.0), 2.0) - 0.001;
-    float coverage = clamp(limbDistance / max(fwidth(limbDistance), 1e-6), 0.0, 1.0);
+    float coverage = getLimbCoverage(max(dot(normal, viewDirection), 0.0), 0.001);
     gl_FragColor = vec4(applyNightVision(min(color, 1.0)), coverage);
   }
 `;
@@ -76,11 +77,10 @@ export function createEarthLayer(context: RenderContext): Layer<GlobeLayerInput>
     fragmentShader: FRAGMENT_SHADER,
   });
   // three's sphere has its pole on the y axis.
-  const mesh = new Mesh(new SphereGeometry(1, 128, 64).rotateX(Math.PI / 2), material);
-  mesh.renderOrder = RENDER_ORDER.earth;
+  const geometry = new SphereGeometry(1, 128, 64).deleteAttribute('normal').rotateX(Math.PI / 2);
 
   return {
-    object: mesh,
+    object: setFixedRenderOrder(new Mesh(geometry, material), RENDER_ORDER.earth),
     update({ sunDirection, layers }) {
       uniforms.uSunDirection.value.set(...sunDirection);
       uniforms.uCityLights.value = Number(layers.cityLights);

@@ -7,6 +7,7 @@ import { convertToUnitVector } from '@/domain/geo/vector';
 import type { SkyObject } from '@/domain/skyObject';
 import type { Observer } from '@/domain/stations/station';
 import { SPACE_LABEL_CAPACITIES, SpaceScene } from '@/features/space/scene/SpaceScene';
+import { SPACE_VIEW_DISTANCE } from '@/features/space/scene/types';
 import type { LabelPool } from '@/rendering/labels/LabelPool';
 import type { Label, LabelCapacities } from '@/rendering/labels/layOutLabels';
 import {
@@ -94,7 +95,10 @@ export function createGlobeView(
         ...pinRects,
         ...obstacles,
       ]);
-      const isAuroraAnimating = auroraLayer.object.visible && !frame.isMotionReduced;
+      const isAuroraAnimating =
+        auroraLayer.object.visible &&
+        camera.distance < SPACE_VIEW_DISTANCE &&
+        !frame.isMotionReduced;
       return isCameraMoving || isAuroraAnimating || space.isFading;
     },
     pickTarget(point) {

@@ -1,21 +1,22 @@
-import { type Camera, Raycaster, Sphere, Vector2, Vector3 } from 'three';
+import { type Camera, Sphere, Vector3 } from 'three';
 
 import type { GeoPosition } from '@/domain/geo/position';
 import { convertToGeoPosition } from '@/domain/geo/vector';
-import type { ScreenPoint, ScreenSize } from '@/rendering/labels/screenSpace';
+import { getSightRay, type ScreenPoint, type ScreenSize } from '@/rendering/labels/screenSpace';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 const EARTH_SPHERE = new Sphere(new Vector3(), 1);
 
 /** Null when `point` is beside the Earth. */
 export function findGroundPosition(
-  { x, y }: ScreenPoint,
+  point: ScreenPoint,
   camera: Camera,
-  { width, height }: ScreenSize,
+  viewport: ScreenSize,
 ): GeoPosition | null {
-  const raycaster = new Raycaster();
-  raycaster.setFromCamera(new Vector2((2 * x) / width - 1, 1 - (2 * y) / height), camera);
-  const intersection = raycaster.ray.intersectSphere(EARTH_SPHERE, new Vector3());
+  const intersection = getSightRay(point, camera, viewport).intersectSphere(
+    EARTH_SPHERE,
+    new Vector3(),
+  );
   return intersection && convertToGeoPosition(intersection.toArray());
 }
 

@@ -1,12 +1,13 @@
 import { getJ2000ToBodyFixedMatrix } from '@/domain/astronomy/bodyOrientation';
 import type { CelestialBody } from '@/domain/astronomy/celestialBody';
+import { IDENTITY_ROTATION } from '@/domain/astronomy/frames';
 import { getGeocentricVectorKm } from '@/domain/astronomy/positions';
 import { subtractVectors } from '@/domain/geo/vector';
 import { createSunMesh } from '@/rendering/bodies/sunMesh';
 import { createSunlitBodyLayer } from '@/rendering/bodies/sunlitBodyLayer';
 import type { RenderContext, SceneView } from '@/rendering/types';
 
-import { createStarFieldView, J2000_TO_WORLD } from './starFieldView';
+import { createStarFieldView } from './starFieldView';
 
 /** Narrow, because perspective would hide a thin crescent behind the limb. */
 const FIELD_OF_VIEW_DEG = 12;
@@ -28,7 +29,7 @@ export function createBodyView(context: RenderContext, body: CelestialBody): Sce
       const sunDirection = subtractVectors(getGeocentricVectorKm('sun', timeMs), bodyKm);
       const [, , northPole] = getJ2000ToBodyFixedMatrix(body, timeMs);
       const distance = CAMERA_DISTANCES[body] ?? DEFAULT_CAMERA_DISTANCE;
-      sunlitBody?.update({ timeMs, j2000ToWorld: J2000_TO_WORLD, sunDirection });
+      sunlitBody?.update({ timeMs, j2000ToWorld: IDENTITY_ROTATION, sunDirection });
       camera.position
         .set(...bodyKm)
         .setLength(distance)

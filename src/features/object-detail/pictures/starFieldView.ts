@@ -1,19 +1,12 @@
 import { PerspectiveCamera, Scene } from 'three';
 
-import type { RotationMatrix } from '@/domain/astronomy/frames';
+import { IDENTITY_ROTATION } from '@/domain/astronomy/frames';
 import { createColorUniform } from '@/rendering/createMaterial';
 import { createBrightStarsLayer } from '@/rendering/layers/brightStarsLayer';
 import type { RenderContext, SceneView } from '@/rendering/types';
 import { defaultPalette } from '@/theme/palettes';
 
 import { createCanvasQuad } from './canvasQuad';
-
-/** The world frame of a star field is J2000 itself. */
-export const J2000_TO_WORLD: RotationMatrix = [
-  [1, 0, 0],
-  [0, 1, 0],
-  [0, 0, 1],
-];
 
 const LIMITING_MAGNITUDE = 7.2;
 
@@ -26,7 +19,7 @@ const SKY_GLSL = /* glsl */ `
   }
 `;
 
-/** The real stars on a dark sky, with north up. The caller aims the camera and adds its subject. */
+/** The real stars in the J2000 frame, north up. The caller aims the camera and adds its subject. */
 export function createStarFieldView(
   context: RenderContext,
   fieldOfViewDeg: number,
@@ -34,7 +27,7 @@ export function createStarFieldView(
   const camera = new PerspectiveCamera(fieldOfViewDeg, 1, 1, 100);
   camera.up.set(0, 0, 1);
   const stars = createBrightStarsLayer(context);
-  stars.update({ j2000ToWorld: J2000_TO_WORLD, limitingMagnitude: LIMITING_MAGNITUDE });
+  stars.update({ j2000ToWorld: IDENTITY_ROTATION, limitingMagnitude: LIMITING_MAGNITUDE });
   const sky = createCanvasQuad(context, SKY_GLSL, {
     uCenterColor: createColorUniform(defaultPalette.surfaceRaised),
     uEdgeColor: createColorUniform(defaultPalette.background),

@@ -1,7 +1,7 @@
 import { Group, type Object3D } from 'three';
 
 import { type CelestialBody, type Planet, PLANETS } from '@/domain/astronomy/celestialBody';
-import type { RotationMatrix } from '@/domain/astronomy/frames';
+import { IDENTITY_ROTATION } from '@/domain/astronomy/frames';
 import { createSunMesh } from '@/rendering/bodies/sunMesh';
 import { createSunlitBodyLayer } from '@/rendering/bodies/sunlitBodyLayer';
 import { setObjectRotation } from '@/rendering/layers/celestialSphere';
@@ -16,12 +16,6 @@ import { listMarkedBodies } from '../scene/visibility';
 const MIN_DISC_RADIUS_POINTS = 4;
 /** A labelled planet is drawn at least this many magnitudes above the limit, also by day. */
 const MIN_MARKED_MAGNITUDE_EXCESS = 3.5;
-
-const IDENTITY: RotationMatrix = [
-  [1, 0, 0],
-  [0, 1, 0],
-  [0, 0, 1],
-];
 
 /** The B−V of a star whose tint matches the planet's. */
 const COLOR_INDICES: Record<Planet, number> = {
@@ -92,7 +86,7 @@ export function createBodiesLayer(context: RenderContext): SkyLayer {
         if (bodies === orientedBodies) continue;
         update({
           timeMs: input.timeMs,
-          j2000ToWorld: IDENTITY,
+          j2000ToWorld: IDENTITY_ROTATION,
           sunDirection: bodies[body].sunDirection,
         });
       }

@@ -1,14 +1,15 @@
 import {
   DoubleSide,
   InstancedBufferAttribute,
-  InstancedBufferGeometry,
+  type InstancedBufferGeometry,
   MathUtils,
   Mesh,
-  PlaneGeometry,
 } from 'three';
 
 import { lerp } from '@/domain/math';
 import { CONSTELLATIONS, getConstellationSegments } from '@/domain/stars/constellations';
+import { LINE_COVERAGE_GLSL } from '@/rendering/coverageGlsl';
+import { createInstancedStrip } from '@/rendering/createInstancedStrip';
 import { createColorUniform, createMaterial } from '@/rendering/createMaterial';
 import {
   BACKGROUND_MATERIAL_PARAMETERS,
@@ -39,7 +40,7 @@ const VERTEX_SHADER = /* glsl */ `
   attribute float aFigureIndex;
 
   void main() {
-    vSide = position.y;
+    vSide = 2.0 * position.y - 1.0;
     vEndDistances = vec2(position.x, 1.0 - position.x) * distance(aStart, aEnd) / uRadiansPerPoint;
     vHighlight = float(aFigureIndex == uHighlightIndex);
     vec3 offset = normalize(cross(aStart, aEnd)) * 2.0 * vSide * uRadiansPerPoint;
@@ -49,13 +50,12 @@ const VERTEX_SHADER = /* glsl */ `
 
 const FRAGMENT_SHADER = /* glsl */ `
   ${VARYINGS_GLSL}
+  ${LINE_COVERAGE_GLSL}
   uniform vec3 uColor;
   uniform float uOpacity;
 
   void main() {
-    float distancePixels = abs(vSide) / length(vec2(dFdx(vSide), dFdy(vSide)));
-    float halfWidthPixels = max(mix(0.42, 0.75, vHighlight) * uPixelRatio, 0.5);
-    float coverage = clamp(halfWidthPixels - distancePixels + 0.5, 0.0, 1.0);
+    float coverage = getLineCoverage(vSide, mix(0.84, 1.5, vHighlight));
     float gapPoints = min(6.0, 0.2 * (vEndDistances.x + vEndDistances.y));
     float starGap = smoothstep(0.6 * gapPoints, gapPoints, min(vEndDistances.x, vEndDistances.y));
     float opacity = mix(uOpacity, 1.0, vHighlight) * coverage * starGap;
@@ -72,10 +72,7 @@ function createSegmentGeometry(): InstancedBufferGeometry {
       new Float32Array(segments.flatMap((segment) => segment[field])),
       itemSize,
     );
-  const ribbon = new PlaneGeometry(1, 2).translate(0.5, 0, 0);
-  const geometry = new InstancedBufferGeometry()
-    .setIndex(ribbon.index)
-    .setAttribute('position', ribbon.getAttribute('position'))
+  const geometry = createInstancedStrip()
     .setAttribute('aStart', createAttribute('start', 3))
     .setAttribute('aEnd', createAttribute('end', 3))
     .setAttribute('aFigureIndex', createAttribute('figureIndex', 1));

@@ -1,10 +1,11 @@
-import { Euler, Quaternion, Vector2, Vector3 } from 'three';
+import { Euler, Quaternion, Vector3 } from 'three';
 
 import { normalizeLongitude, toDegrees, toRadians } from '@/domain/geo/angles';
 import type { HorizontalPosition } from '@/domain/geo/position';
 import { clamp } from '@/domain/math';
 import { MIN_FIELD_OF_VIEW_DEG } from '@/domain/stars/tileSelection';
 import { SECOND_MS } from '@/domain/time/duration';
+import { Inertia } from '@/rendering/camera/Inertia';
 import type { Frame } from '@/rendering/types';
 
 import type { CameraMode } from '../model/interaction';
@@ -15,7 +16,6 @@ const MAX_FIELD_OF_VIEW_DEG = 115;
 const DEFAULT_ELEVATION_DEG = 20;
 const EASING_TIME_CONSTANT_MS = 160;
 const INERTIA_TIME_CONSTANT_MS = 280;
-const MIN_SPEED_POINTS_PER_SECOND = 8;
 /** Limits how fast a sideways drag spins the view near the zenith. */
 const MIN_ELEVATION_COSINE = 0.35;
 
@@ -30,7 +30,7 @@ export class SkyCamera implements HorizontalPosition {
   private targetFieldOfViewDeg = DEFAULT_FIELD_OF_VIEW_DEG;
   /** Rises from 0 to 1 after tracking starts, so that a moving target ends up exactly centred. */
   private trackingProgress = 0;
-  private readonly velocity = new Vector2();
+  private readonly inertia = new Inertia(INERTIA_TIME_CONSTANT_MS, (x, y) => this.panView(x, y));
 
   constructor(
     public azimuthDeg: number,
@@ -45,7 +45,7 @@ export class SkyCamera implements HorizontalPosition {
     this.mode = mode;
     this.attitude = null;
     this.restartTracking();
-    this.velocity.set(0, 0);
+    this.stopMotion();
     this.requestFrame();
   }
 
@@ -75,8 +75,12 @@ export class SkyCamera implements HorizontalPosition {
 
   /** The velocity is in points per second. */
   startInertia(velocityX: number, velocityY: number): void {
-    this.velocity.set(velocityX, velocityY);
+    this.inertia.setVelocity(velocityX, velocityY);
     this.requestFrame();
+  }
+
+  stopMotion(): void {
+    this.inertia.setVelocity(0, 0);
   }
 
   zoomView(factor: number): void {
@@ -111,7 +115,7 @@ export class SkyCamera implements HorizontalPosition {
     const isTurning =
       this.mode === 'tracking' && target
         ? this.advanceTracking(frame, target)
-        : this.advanceInertia(frame);
+        : this.inertia.advanceFrame(frame);
     return isZooming || isTurning;
   }
 
@@ -142,13 +146,5 @@ export class SkyCamera implements HorizontalPosition {
     this.elevationDeg =
       target.elevationDeg + (this.elevationDeg - target.elevationDeg) * remainingFraction;
     return isTurning;
-  }
-
-  private advanceInertia({ deltaMs, isMotionReduced }: Frame): boolean {
-    if (isMotionReduced || this.velocity.length() < MIN_SPEED_POINTS_PER_SECOND) return false;
-    const seconds = deltaMs / SECOND_MS;
-    this.panView(this.velocity.x * seconds, this.velocity.y * seconds);
-    this.velocity.multiplyScalar(Math.exp(-deltaMs / INERTIA_TIME_CONSTANT_MS));
-    return true;
   }
 }

@@ -6,6 +6,7 @@ import type { LabelPool } from '@/rendering/labels/LabelPool';
 import {
   createFullArea,
   createSquare,
+  getSightRay,
   projectToScreen,
   type ScreenPoint,
   type ScreenSize,
@@ -118,11 +119,8 @@ export class SkyScene implements SceneView<SkyInput> {
     return isCameraMoving || isAiming || (!frame.isMotionReduced && hasVisibleMotion(skyFrame));
   }
 
-  pickAtPoint({ x, y }: ScreenPoint): SkySelection | null {
-    const { width, height } = this.viewport;
-    const direction = new Vector3((2 * x) / width - 1, 1 - (2 * y) / height)
-      .unproject(this.camera)
-      .normalize();
+  pickAtPoint(point: ScreenPoint): SkySelection | null {
+    const { direction } = getSightRay(point, this.camera, this.viewport);
     return (
       this.skyFrame &&
       pickObject(direction.toArray(), this.skyFrame, this.starTiles.getDrawnTiles())

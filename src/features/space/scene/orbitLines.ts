@@ -1,5 +1,6 @@
-import { InstancedBufferAttribute, InstancedBufferGeometry, PlaneGeometry } from 'three';
+import { InstancedBufferAttribute } from 'three';
 
+import { createInstancedStrip } from '@/rendering/createInstancedStrip';
 import type { Layer, RenderContext } from '@/rendering/types';
 
 import { createRibbonMesh, type RibbonStyle } from './ribbonMesh';
@@ -21,7 +22,7 @@ const VERTEX_SHADER = /* glsl */ `
     vec3 direction = cos(angle) * radial + sin(angle) * cross(pole, radial);
     float radius = dot(momentum, momentum) / (1.0 + dot(eccentricity, direction));
     float trail = mix(0.42, 1.0, pow(1.0 - position.x, 3.0));
-    drawRibbon(radius * direction, cross(pole, direction + eccentricity), position.y, aOpacity * trail);
+    drawRibbon(radius * direction, cross(pole, direction + eccentricity), 2.0 * position.y - 1.0, aOpacity * trail);
     if (aPosition == vec3(0.0)) gl_Position = vec4(0.0, 0.0, 2.0, 1.0);
   }
 `;
@@ -39,10 +40,7 @@ interface OrbitStates {
  * velocity, so it passes exactly through its object and costs no further propagation.
  */
 export function createOrbitLines(context: RenderContext, style: RibbonStyle): Layer<OrbitStates> {
-  const strip = new PlaneGeometry(1, 2, SEGMENT_COUNT).translate(0.5, 0, 0);
-  const geometry = new InstancedBufferGeometry()
-    .setIndex(strip.index)
-    .setAttribute('position', strip.getAttribute('position'));
+  const geometry = createInstancedStrip(SEGMENT_COUNT);
 
   return {
     object: createRibbonMesh(context, geometry, VERTEX_SHADER, style),

@@ -1,5 +1,6 @@
 import { type BufferGeometry, DoubleSide, type IUniform, Mesh } from 'three';
 
+import { LINE_COVERAGE_GLSL } from '@/rendering/coverageGlsl';
 import { createColorUniform, createMaterial } from '@/rendering/createMaterial';
 import { setFixedRenderOrder } from '@/rendering/layers/celestialSphere';
 import type { RenderContext } from '@/rendering/types';
@@ -28,13 +29,13 @@ const DRAW_RIBBON_GLSL = /* glsl */ `
 
 const FRAGMENT_SHADER = /* glsl */ `
   ${VARYINGS_GLSL}
+  ${LINE_COVERAGE_GLSL}
   uniform vec3 uLineColor;
   uniform float uLineWidth;
   uniform float uOpacity;
 
   void main() {
-    float distancePixels = abs(vSide) / max(length(vec2(dFdx(vSide), dFdy(vSide))), 1e-6);
-    float coverage = clamp(0.5 * uLineWidth * uPixelRatio - distancePixels + 0.5, 0.0, 1.0);
+    float coverage = getLineCoverage(vSide, uLineWidth);
     // A line that approaches the camera fades out before the near plane cuts it.
     float nearFade = smoothstep(0.0, 0.3, gl_FragCoord.z);
     gl_FragColor = vec4(applyNightVision(uLineColor), uOpacity * vOpacity * coverage * nearFade);
