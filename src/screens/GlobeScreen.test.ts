@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { convertToGeoPosition } from '@/domain/geo/vector';
 import { GlobeCanvas } from '@/features/globe/GlobeCanvas';
+import { GlobeControls } from '@/features/globe/GlobeControls';
 import { Ticker } from '@/features/globe/Ticker';
 import { FakeForecastClient } from '@test/FakeForecastClient';
 import { findDrawCalls } from '@test/drawCalls';
@@ -63,6 +65,20 @@ describe('the picture', () => {
   test('opens on the southern oval for an observer in Hobart', async () => {
     const gl = await openGlobe([HOBART]);
     expect(convertToGeoPosition(getCameraPosition(gl)).lat).toBeLessThan(-40);
+  });
+
+  test('is drawn while every texture, star tile and request is still pending', async () => {
+    const waitForever = () => new Promise(() => undefined);
+    const services = {
+      assetReader: { loadImage: waitForever, readBytes: waitForever },
+      forecastClient: {
+        fetchKpForecast: waitForever,
+        fetchOutlook: waitForever,
+        fetchSolarWind: waitForever,
+      },
+      tleClient: { fetchTles: waitForever },
+    };
+    expect(findDrawCalls(await openGlobe([], { services }), 'uDayMap')).toHaveLength(1);
   });
 
   test('is not drawn while another tab is open', async () => {
@@ -131,6 +147,16 @@ describe('pins', () => {
   test('behind the Earth have no label', async () => {
     await openGlobe([TROMSO, HOBART, EDINBURGH]);
     expect(listShownLabels().map(({ text }) => text)).toEqual(['Tromsø', 'Edinburgh']);
+  });
+
+  test('keep their labels clear of the buttons', async () => {
+    await openGlobe();
+    const layOut = (element, layout) => fireEvent(element, 'layout', { nativeEvent: { layout } });
+    const [area] = screen.UNSAFE_getByType(GlobeControls.type).children;
+    layOut(area, { x: 0, y: 100, width: 390, height: 480 });
+    layOut(screen.getByLabelText('Layers'), { width: 180, height: 480 });
+    await drawFrames();
+    expect(listShownLabels()[0].x).toBeLessThan(150);
   });
 
   test('shorten a long name', async () => {
@@ -264,6 +290,18 @@ test('the ticker opens Forecast', async () => {
   await openGlobe();
   await pressControl(/^3-day outlook: G2 moderate/);
   expect(screen.getByRole('heading', { name: 'Forecast' })).toBeVisible();
+});
+
+test('on a short screen the offline banner replaces the ticker', async () => {
+  const forecastClient = new FakeForecastClient();
+  const services = await renderApp({ services: { forecastClient } });
+  forecastClient.isOffline = true;
+  const getDimensions = jest.spyOn(Dimensions, 'get');
+  getDimensions.mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+  await restartApp(services);
+  getDimensions.mockRestore();
+  expect(screen.getByText(/^Offline/)).toBeVisible();
+  expect(screen.queryByLabelText(/^3-day outlook/)).toBeNull();
 });
 
 describe('the Layers sheet', () => {

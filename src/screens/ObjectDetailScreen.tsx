@@ -13,7 +13,8 @@ export function ObjectDetailScreen({ route }: StackScreenProps<'ObjectDetail'>) 
   return (
     <ScreenBackground>
       <BackBar>{object.kind !== 'rocket' && <ObserverChip />}</BackBar>
-      <ScreenScrollView>
+      {/* A picture is built once, and a second tap during the transition changes the object. */}
+      <ScreenScrollView key={JSON.stringify(object)}>
         {object.kind === 'body' && <BodyDetail body={object.body} />}
         {object.kind === 'star' && <StarDetail star={object.star} />}
         {object.kind === 'satellite' && <SatelliteDetail noradId={object.noradId} />}

@@ -1,9 +1,10 @@
 import { constants, sgp4, twoline2satrec, type SatRec } from 'satellite.js';
 
 import type { SatelliteTle } from './tle';
-import { DAY_MS, MINUTE_MS } from '../time/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/duration';
 
 const MAX_ELEMENT_AGE_MS = 14 * DAY_MS;
+const MAX_LOW_ORBIT_PERIOD_MS = 4 * HOUR_MS;
 const UNIX_EPOCH_JULIAN_DAY = 2440587.5;
 /** Perturbations raise an orbit by far less than this within the lifetime of an element set. */
 const MAX_APOGEE_GROWTH = 1.01;
@@ -39,6 +40,10 @@ export function propagateSatellite({ record, epochMs, maxRadiusKm }: Satellite, 
   // makes the orbit diverge.
   const { x, y, z } = state.position;
   return Math.hypot(x, y, z) <= maxRadiusKm ? state : null;
+}
+
+export function isInLowOrbit({ periodMs }: Satellite): boolean {
+  return periodMs <= MAX_LOW_ORBIT_PERIOD_MS;
 }
 
 export function isTleExpired({ epochUtc }: SatelliteTle, nowMs: number): boolean {

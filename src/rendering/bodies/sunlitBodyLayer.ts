@@ -49,7 +49,7 @@ const SURFACE_GLSL = /* glsl */ `
   ${SAMPLE_EQUIRECTANGULAR_GLSL}
   uniform sampler2D uMap;
   uniform vec3 uSunDirection;
-  const vec3 AMBIENT_LIGHT = vec3(0.09, 0.1, 0.13);
+  const vec3 AMBIENT_LIGHT = vec3(0.12, 0.15, 0.23);
 
   vec3 getSurfaceColor(vec3 normal, float viewCosine) {
     float sunCosine = max(dot(normal, uSunDirection), 0.0);

@@ -1,9 +1,10 @@
+import { getSatelliteState } from '@/domain/satellites/positions';
 import { createSatellites } from '@/domain/satellites/satellite';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { searchSky } from '@/domain/stars/searchSky';
 import { createSkySession } from '@test/createSkySession';
 import { findDrawCalls } from '@test/drawCalls';
-import { BLUFFTON, ISS_TLE } from '@test/elementSets';
+import { BLUFFTON, GEOSYNCHRONOUS_TLE, ISS_TLE } from '@test/elementSets';
 import { HOBART } from '@test/fixtures';
 
 const BRIGHT_STAR_COUNT = 9110;
@@ -119,6 +120,19 @@ describe('satellites', () => {
   test('the laser picks the ISS during a pass', async () => {
     const view = await trackStation(DEFAULT_SETTINGS.layers);
     expect(view.pickAtCenter().satellite.name).toBe('ISS (ZARYA)');
+  });
+
+  test.each([
+    ['in a low orbit has a label', ISS_TLE, '2014-01-23T11:28Z', true],
+    ['in a high orbit has no label', GEOSYNCHRONOUS_TLE, '2021-02-13T06:00Z', false],
+  ])('a sunlit satellite %s', async (_behavior, tle, isoTime, expected) => {
+    const timeMs = Date.parse(isoTime);
+    const [satellite] = createSatellites([tle], timeMs);
+    const { lat, lon } = getSatelliteState(satellite, timeMs);
+    const sky = createSkySession({ observer: { lat, lon }, timeMs, satellites: [satellite] });
+    sky.skyCamera.elevationDeg = 90;
+    await zoomTo(sky, 5);
+    expect(findLabelAnchor(sky, tle.name) !== undefined).toBe(expected);
   });
 
   test('with the layer off, no satellite is picked', async () => {

@@ -1,4 +1,4 @@
-import { MathUtils, PerspectiveCamera, Scene, Vector3 } from 'three';
+import { MathUtils, PerspectiveCamera, Scene } from 'three';
 
 import { rotateVector } from '@/domain/astronomy/frames';
 import { getLimitingMagnitude, NAKED_EYE_MAGNITUDE } from '@/domain/stars/tileSelection';

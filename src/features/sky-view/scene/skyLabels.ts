@@ -12,7 +12,12 @@ import { createSquare, type ScreenRect } from '@/rendering/labels/screenSpace';
 
 import { SELECTION_RING_RADIUS } from './selectionMarker';
 import type { SkyFrame } from './types';
-import { createViewTest, isHiddenByGround, listMarkedBodies } from './visibility';
+import {
+  createViewTest,
+  isHiddenByGround,
+  isSatelliteProminent,
+  listMarkedBodies,
+} from './visibility';
 import { isEnlargedPlanet } from '../layers/bodiesLayer';
 import { convertToWorldDirection } from '../model/localFrame';
 import { getSelectedConstellationId } from '../model/selection';
@@ -87,16 +92,14 @@ function listBodyLabels(frame: SkyFrame): SkyLabel[] {
 }
 
 function listSatelliteLabels({ satellites }: SkyFrame): SkyLabel[] {
-  return satellites
-    .filter(({ isSunlit }) => isSunlit)
-    .map((sighting) => ({
-      id: `satellite ${sighting.satellite.noradId}`,
-      text: sighting.satellite.name,
-      variant: 'satellite',
-      direction: convertToWorldDirection(sighting),
-      anchorRadius: POINT_ANCHOR_RADIUS,
-      priority: PRIORITIES.satellite,
-    }));
+  return satellites.filter(isSatelliteProminent).map((sighting) => ({
+    id: `satellite ${sighting.satellite.noradId}`,
+    text: sighting.satellite.name,
+    variant: 'satellite',
+    direction: convertToWorldDirection(sighting),
+    anchorRadius: POINT_ANCHOR_RADIUS,
+    priority: PRIORITIES.satellite,
+  }));
 }
 
 /** The named objects themselves, which no label may cover. */

@@ -1,5 +1,7 @@
 import { toRadians } from '@/domain/geo/angles';
 import { getDotProduct, type Vector } from '@/domain/geo/vector';
+import type { SatelliteSighting } from '@/domain/satellites/positions';
+import { isInLowOrbit } from '@/domain/satellites/satellite';
 
 import type { SkyFrame } from './types';
 import { isSunOrMoon, type SkyBody } from '../model/skyBodies';
@@ -17,6 +19,11 @@ export function listMarkedBodies({ bodies, limitingMagnitude }: SkyFrame): SkyBo
   return Object.values(bodies).filter(
     ({ body, magnitude }) => isSunOrMoon(body) || magnitude < maxMagnitude,
   );
+}
+
+/** A satellite in shadow or in a high orbit is too faint for the eye, so it gets no label. */
+export function isSatelliteProminent({ satellite, isSunlit }: SatelliteSighting): boolean {
+  return isSunlit && isInLowOrbit(satellite);
 }
 
 /** A fast test of whether a J2000 unit vector is within the cone around the screen's corners. */

@@ -3,6 +3,7 @@ import { BufferAttribute, BufferGeometry, type IUniform, Points } from 'three';
 import { createColorUniform, createMaterial } from '@/rendering/createMaterial';
 import { setFixedRenderOrder } from '@/rendering/layers/celestialSphere';
 import type { Layer, RenderContext } from '@/rendering/types';
+import { updateAttributes } from '@/rendering/updateAttributes';
 
 /** Over the lines and under the bodies. */
 const RENDER_ORDER = -4;
@@ -70,11 +71,10 @@ export function createMarkerPoints(
   return {
     object: setFixedRenderOrder(new Points(geometry, material), RENDER_ORDER),
     update({ positions, radii }) {
-      // Frees the buffers of the attributes that are replaced.
-      geometry.dispose();
-      geometry
-        .setAttribute('position', new BufferAttribute(positions, 3))
-        .setAttribute('aRadius', new BufferAttribute(radii, 1));
+      updateAttributes(geometry, {
+        position: new BufferAttribute(positions, 3),
+        aRadius: new BufferAttribute(radii, 1),
+      });
     },
   };
 }

@@ -2,6 +2,7 @@ import { InstancedBufferAttribute } from 'three';
 
 import { createInstancedStrip } from '@/rendering/createInstancedStrip';
 import type { Layer, RenderContext } from '@/rendering/types';
+import { updateAttributes } from '@/rendering/updateAttributes';
 
 import { createRibbonMesh, type RibbonStyle } from './ribbonMesh';
 
@@ -45,12 +46,11 @@ export function createOrbitLines(context: RenderContext, style: RibbonStyle): La
   return {
     object: createRibbonMesh(context, geometry, VERTEX_SHADER, style),
     update({ positions, velocities, opacities }) {
-      // Frees the buffers of the attributes that are replaced.
-      geometry.dispose();
-      geometry
-        .setAttribute('aPosition', new InstancedBufferAttribute(positions, 3))
-        .setAttribute('aVelocity', new InstancedBufferAttribute(velocities, 3))
-        .setAttribute('aOpacity', new InstancedBufferAttribute(opacities, 1));
+      updateAttributes(geometry, {
+        aPosition: new InstancedBufferAttribute(positions, 3),
+        aVelocity: new InstancedBufferAttribute(velocities, 3),
+        aOpacity: new InstancedBufferAttribute(opacities, 1),
+      });
       geometry.instanceCount = opacities.length;
     },
   };

@@ -2,8 +2,7 @@ import { Group, type PerspectiveCamera, Vector3 } from 'three';
 
 import { getVectorLength, subtractVectors, type Vector } from '@/domain/geo/vector';
 import { writeSatelliteStates } from '@/domain/satellites/positions';
-import type { Satellite } from '@/domain/satellites/satellite';
-import { HOUR_MS } from '@/domain/time/duration';
+import { isInLowOrbit, type Satellite } from '@/domain/satellites/satellite';
 import type { RenderContext } from '@/rendering/types';
 import { defaultPalette } from '@/theme/palettes';
 
@@ -14,7 +13,6 @@ import { SPACE_VIEW_DISTANCE, type SpaceFrame, type SpaceLayer, type SpaceTarget
 
 /** The ISS, Tiangong, Hubble and NOAA 20. */
 const FEATURED_NORAD_IDS = new Set([25544, 48274, 20580, 43013]);
-const MAX_LOW_ORBIT_PERIOD_MS = 4 * HOUR_MS;
 /** Hundreds of low orbits lie within a few points of the Earth, and at full strength would hide it. */
 const STYLES = {
   featured: { markerRadius: 2.6, orbitOpacity: 1 },
@@ -27,9 +25,9 @@ const MAX_TARGET_DISTANCE = 45;
 const MIN_TARGET_SEPARATION = 0.3;
 const HIGH_LABEL_COUNT = 4;
 
-function getStyle({ noradId, periodMs }: Satellite) {
-  if (FEATURED_NORAD_IDS.has(noradId)) return STYLES.featured;
-  return periodMs > MAX_LOW_ORBIT_PERIOD_MS ? STYLES.high : STYLES.low;
+function getStyle(satellite: Satellite) {
+  if (FEATURED_NORAD_IDS.has(satellite.noradId)) return STYLES.featured;
+  return isInLowOrbit(satellite) ? STYLES.low : STYLES.high;
 }
 
 function createPresentation(satellites: readonly Satellite[]) {

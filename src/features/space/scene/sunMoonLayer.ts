@@ -60,7 +60,6 @@ export function createSunMoonLayer(context: RenderContext): SpaceLayer {
           sizeFactor: lerp(DISTANT_MOON_SIZE_FACTOR, 1, fadeFraction),
         }),
       ];
-      if (fadeFraction === 0) return [];
       return targets.filter(
         ({ id }) => id === 'sun' || camera.position.length() < MAX_MOON_LABEL_DISTANCE,
       );
