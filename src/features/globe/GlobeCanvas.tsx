@@ -7,6 +7,8 @@ import type { GlobeInput } from './scene/types';
 import { useGlobeGestures } from './useGlobeGestures';
 import type { GlobeScene } from './useGlobeScene';
 
+const MIN_CARD_AND_TAB_BAR_HEIGHT = 200;
+
 interface GlobeCanvasProps {
   scene: GlobeScene;
   input: GlobeInput;
@@ -22,6 +24,7 @@ export function GlobeCanvas({ scene, input, onPickObserver }: GlobeCanvasProps) 
       input={input}
       summary={formatGlobeSummary(input)}
       gesture={gesture}
+      errorInsets={{ paddingBottom: MIN_CARD_AND_TAB_BAR_HEIGHT }}
       actions={listCameraActions(scene.camera)}
     >
       <LabelOverlay pool={scene.labelPool} />

@@ -31,7 +31,7 @@ export const GlobeControls = memo(function GlobeControls({ camera }: { camera: O
     if (!freeArea) return;
     const { bounds } = freeArea;
     const heightAboveSheet = Math.max(windowHeight / 2 - bounds.y, MIN_HEIGHT);
-    const height = isLayersSheetOpen ? heightAboveSheet : bounds.height;
+    const height = Math.min(bounds.height, isLayersSheetOpen ? heightAboveSheet : Infinity);
     camera.setFreeArea({ ...freeArea, bounds: { ...bounds, height } });
   }, [camera, freeArea, isLayersSheetOpen, windowHeight]);
 
