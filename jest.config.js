@@ -43,6 +43,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each file that renders the app leaves about 300 MB in its worker.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
