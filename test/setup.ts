@@ -46,3 +46,6 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
     default: (key, message) => key === 'interaction-manager-deprecated' || warnOnce(key, message),
   };
 });
+
+// The package throws on import without its native module.
+jest.mock('expo-video', () => jest.requireActual('./fakeExpoVideo'));

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CamerasScreen } from '@/screens/CamerasScreen';
 import { CompassScreen } from '@/screens/CompassScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
+import { DemoVideoScreen } from '@/screens/DemoVideoScreen';
 import { ObjectDetailScreen } from '@/screens/ObjectDetailScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { SkyViewScreen } from '@/screens/SkyViewScreen';
@@ -34,6 +35,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ObjectDetail" component={ObjectDetailScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="DemoVideo" component={DemoVideoScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="Compass" component={CompassScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="SkyView" component={SkyViewScreen} options={EDGE_SWIPE_OPTIONS} />

@@ -27,6 +27,7 @@ export type StackParamList = {
   ObjectDetail: { object: SkyObject };
   Privacy: undefined;
   Credits: undefined;
+  DemoVideo: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -8,6 +8,12 @@ export function HelpGroup() {
   return (
     <RowGroup title="Help and credits">
       <LinkRow
+        icon="play-outline"
+        title="Demonstration video"
+        description="A short tour, with captions"
+        onPress={() => navigation.navigate('DemoVideo')}
+      />
+      <LinkRow
         icon="shield-checkmark-outline"
         title="What leaves your phone"
         description="Who receives what, and when"
