@@ -55,11 +55,14 @@ export async function dispatchTouches(
   onStep: (points: Point[]) => Promise<void>,
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
-    session.send('Input.dispatchTouchEvent', {
+  const dispatchTouch = async (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) => {
+    await session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
+    // Chromium delivers the event with its next frame. Web Animations run on the real clock.
+    await page.evaluate(() => document.body.animate(null, 1).finished.then(() => undefined));
+  };
 
   await dispatchTouch('touchStart', gesture(0));
   for (let step = 1; step <= stepCount; step++) {

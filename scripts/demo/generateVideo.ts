@@ -50,7 +50,7 @@ function encodeVideo(jpegFrames: Buffer[]): void {
     // JPEG is full-range BT.601, and phone decoders expect limited-range BT.709.
     '-vf scale=out_range=tv:out_color_matrix=bt709,format=yuv420p',
     '-color_range tv -colorspace bt709 -color_primaries bt709 -color_trc bt709',
-    '-codec:v libx264 -preset slow -crf 22 -level 4.0 -movflags +faststart',
+    '-codec:v libx264 -preset slow -crf 20 -level 4.0 -movflags +faststart',
   ];
   execFileSync('ffmpeg', [...options.join(' ').split(' '), OUTPUT_PATH], {
     input: Buffer.concat(jpegFrames),

@@ -9,6 +9,7 @@ export default defineConfig({
   ...browserTestConfig,
   testDir: '.',
   timeout: 0,
+  reportSlowTests: null,
   use: { ...browserTestConfig.use, actionTimeout: 120_000, locale: 'en-IE' },
   projects: [
     ...setupProjects,

@@ -33,8 +33,8 @@ async function recordGlobe(page: Page, recorder: Recorder) {
   await setCaption(page, 'See where the aurora is now');
   await recorder.skipUntilVisible(getGlobe(page));
   await recorder.recordMotion(0.6);
-  await recorder.recordGesture(1.6, createDrag({ x: 130, y: 440 }, 85, 30));
-  await recorder.recordGesture(1.3, createPinch({ x: 196, y: 520 }, 150, 215));
+  await recorder.recordGesture(1.8, createDrag({ x: 130, y: 420 }, 90, 60));
+  await recorder.recordGesture(1.5, createPinch({ x: 196, y: 520 }, 140, 220));
   await recorder.recordMotion(0.3);
 }
 
@@ -52,7 +52,7 @@ async function recordForecast(page: Page, recorder: Recorder) {
   const kpChart = page.getByLabel(/^Kp chart/);
   await recorder.skipUntilVisible(kpChart);
   await setCaption(page, 'Know when to go out tonight');
-  await recorder.recordStill(3.5);
+  await recorder.recordStill(4);
   await setCaption(page, 'Read three days of Kp forecast');
   const { y } = await getCenter(kpChart);
   await recorder.recordGesture(2, createDrag({ x: 330, y }, -260, 0));
@@ -63,7 +63,7 @@ async function recordStations(page: Page, recorder: Recorder) {
   await recorder.recordTap(getTab(page, 'Stations'));
   await recorder.skipUntilVisible(getButton(page, 'Edit Tromsø'));
   await setCaption(page, 'Compare your own places');
-  await recorder.recordStill(3.5);
+  await recorder.recordStill(4);
 }
 
 async function recordCompass(page: Page, recorder: Recorder) {
@@ -87,6 +87,7 @@ async function recordSkyView(page: Page, recorder: Recorder) {
   await setCaption(page, 'Preview the aurora in your sky');
   await recorder.recordMotion(0.5);
   await recorder.recordGesture(2.3, createDrag({ x: 110, y: 480 }, 170, 20));
+  await recorder.recordMotion(0.6);
 }
 
 async function recordLaser(page: Page, recorder: Recorder) {
@@ -99,7 +100,7 @@ async function recordLaser(page: Page, recorder: Recorder) {
   await searchField.press('Enter');
   await recorder.recordMotion(1);
   await recorder.recordTap(getSwitch(page, 'Laser pointer'));
-  await recorder.recordMotion(1.8);
+  await recorder.recordMotion(2.2);
   await getButton(page, 'Back').tap();
   await recorder.skipUntilVisible(getTab(page, 'Globe'));
 }
@@ -109,10 +110,10 @@ async function recordSolarSystem(page: Page, recorder: Recorder) {
   await getButton(page, 'Now').tap();
   await recorder.skipUntilVisible(getGlobe(page));
   await setCaption(page, 'Zoom out to satellites and planets');
-  await recorder.recordGesture(1.5, createPinch(GLOBE_CENTER, 340, 58));
+  await recorder.recordGesture(2, createPinch(GLOBE_CENTER, 340, 62));
   await recorder.recordMotion(0.8);
-  await recorder.recordGesture(1.8, createPinch(GLOBE_CENTER, 340, 40));
-  await recorder.recordMotion(1.3);
+  await recorder.recordGesture(2.5, createPinch(GLOBE_CENTER, 340, 52));
+  await recorder.recordMotion(1.6);
 }
 
 async function recordAlerts(page: Page, recorder: Recorder) {
