@@ -4,7 +4,7 @@ import { formatCardinalDirection, formatCompassPoint, formatDistance } from '../
 import type { Units } from '../settings/settings';
 import { isOvalNearZenith } from '../tonight/instant';
 import { formatInstantHeadline, type InstantHeadline } from '../tonight/instantText';
-import { formatLookDirection, formatLookSentence } from '../tonight/windowText';
+import { formatLookClause, formatLookDirection } from '../tonight/windowText';
 
 /** The instant's headline, followed by where to look or, without a chance, the oval's distance. */
 export function formatCompassHeadline(aurora: SkyAurora, units: Units): InstantHeadline {
@@ -33,7 +33,7 @@ function formatDirectionSentence(aurora: SkyAurora, units: Units): string {
   const ovalDirection = isOvalNearZenith(aurora)
     ? 'overhead'
     : formatCardinalDirection(nearestEdge.bearingDeg);
-  if (lookDirection === ovalDirection) return formatLookSentence(advice);
+  if (lookDirection === ovalDirection) return `${formatLookClause(advice)}.`;
   // The advice follows the flux, not the drawn band. "Oval overhead. Look south." gives no reason.
   return `The glow is brightest ${advice.direction.isOverhead ? '' : 'to the '}${lookDirection}.`;
 }

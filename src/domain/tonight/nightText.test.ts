@@ -2,7 +2,7 @@ import { createBins, EDINBURGH, HOBART, LONGYEARBYEN, TROMSO } from '@test/fixtu
 
 import { formatNight } from './nightText';
 import { computeFollowingNights, computeTonight } from './tonight';
-import { formatMoonSentence } from './windowText';
+import { formatMoonClause } from './windowText';
 import { createTimeFormatter } from '../time/timeFormatter';
 
 const EVENING = '2027-01-10T18:00Z';
@@ -69,25 +69,25 @@ describe('a night with a chance', () => {
 
   test('does not call a strong display low', () => {
     expect(formatTonight(EDINBURGH, EVENING, repeatKp(9)).detail).toMatch(
-      /^Look north for a strong display\./,
+      /^Look north for a strong display/,
     );
   });
 
   test('says that a storm can start well before its best hours', () => {
     expect(formatTonight(TROMSO, '2027-01-15T12:00Z', repeatKp(9)).detail).toMatch(
-      /It may start as early as 1[67]:\d0\./,
+      /a strong display, which may start as early as 1[67]:\d0\./,
     );
   });
 
   test('says that a storm with later best hours may be showing now', () => {
     expect(formatTonight(TROMSO, EVENING, repeatKp(9)).detail).toContain(
-      'It may already be showing.',
+      'a strong display, which may already be showing.',
     );
   });
 
   test('warns of twilight in a night that does not get fully dark', () => {
     expect(formatTonight(TROMSO, '2027-04-25T12:00Z', repeatKp(4)).detail).toContain(
-      'Twilight will dim it.',
+      'though twilight will dim the view.',
     );
   });
 
@@ -105,7 +105,16 @@ describe('a night with a chance', () => {
   });
 
   test('says where the forecast ends', () => {
-    expect(formatTonight(TROMSO, EVENING, [2, 2, 2]).detail).toContain('No forecast after 04:00.');
+    expect(formatTonight(TROMSO, EVENING, [2, 2, 2]).detail).toContain('no forecast after 04:00.');
+  });
+
+  test('fits an early onset and two gaps into two sentences and the note on clouds', () => {
+    const { detail } = formatTonight(TROMSO, '2027-01-15T12:00Z', [null, 9, 9, 9, 9]);
+    expect(detail.split('. ')).toEqual([
+      expect.stringContaining('as early as'),
+      expect.stringMatching(/Moon .*; there is no forecast before 16:00 or after 04:00$/),
+      'Clouds are not included.',
+    ]);
   });
 });
 
@@ -163,7 +172,7 @@ describe('on a dark morning', () => {
     });
   });
 
-  test('a window with only minutes left gives way to the evening', () => {
+  test('a window with only minutes left is replaced by that of the evening', () => {
     expect(formatTonight(TROMSO, '2026-12-21T08:25Z', repeatKp(2)).headline).toBe(
       'Go out 21:00–00:00',
     );
@@ -179,16 +188,16 @@ test('after midnight, the following nights are named from the coming evening', (
   ]);
 });
 
-describe('formatMoonSentence', () => {
+describe('formatMoonClause', () => {
   const rise = { kind: 'rise', timeMs: Date.parse('2027-01-10T22:10Z') };
   const set = { kind: 'set', timeMs: Date.parse('2027-01-10T23:40Z') };
 
   test.each([
-    ['The Moon sets at 23:40.', 0.4, [set]],
-    ['A bright Moon rises at 22:10.', 0.9, [rise]],
-    ['A thin Moon rises at 22:10 and sets at 23:40.', 0.1, [rise, set]],
+    ['The Moon sets at 23:40', 0.4, [set]],
+    ['A bright Moon rises at 22:10', 0.9, [rise]],
+    ['A thin Moon rises at 22:10 and sets at 23:40', 0.1, [rise, set]],
   ])('gives "%s"', (expected, illuminatedFraction, events) => {
     const formatter = createTimeFormatter('24h', 'UTC', 'UTC');
-    expect(formatMoonSentence({ illuminatedFraction, events }, formatter)).toBe(expected);
+    expect(formatMoonClause({ illuminatedFraction, events }, formatter)).toBe(expected);
   });
 });

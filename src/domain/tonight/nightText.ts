@@ -1,10 +1,10 @@
 import { CHANCE_LABELS } from './instantText';
 import type { ForecastGap, NightForecast, NightStep } from './types';
 import {
-  formatBrightnessSentences,
+  formatBrightnessSuffix,
+  formatLookClause,
   formatLookDirection,
-  formatLookSentence,
-  formatMoonSentence,
+  formatMoonClause,
   formatWindowTimes,
 } from './windowText';
 import { DAY_MS, HOUR_MS } from '../time/duration';
@@ -41,8 +41,7 @@ function formatNightName(
 function formatOutcome(night: NightForecast, formatter: TimeFormatter): Omit<NightText, 'name'> {
   const { outcome, forecastGaps, period } = night;
   const nightSuffix = period === 'tonight' ? ' tonight' : '';
-  const gapTexts = forecastGaps.map((gap) => formatForecastGap(gap, formatter));
-  const gapSentences = gapTexts.map((text) => `${text}.`);
+  const gapTexts = forecastGaps.map((gap) => formatGapTimes(gap, formatter));
 
   switch (outcome.kind) {
     case 'window': {
@@ -53,10 +52,8 @@ function formatOutcome(night: NightForecast, formatter: TimeFormatter): Omit<Nig
         chance: window.chance,
         headline: `${window.chance === 'low' ? 'Try a camera' : 'Go out'} ${timesText}`,
         detail: [
-          formatLookSentence(window),
-          ...formatBrightnessSentences(window, formatter),
-          formatMoonSentence(window.moonlight, formatter),
-          ...gapSentences,
+          `${formatLookClause(window)}${formatBrightnessSuffix(window, formatter)}.`,
+          `${formatMoonClause(window.moonlight, formatter)}${formatGapSuffix(gapTexts)}.`,
           'Clouds are not included.',
         ].join(' '),
         summary: joinPhrases(
@@ -82,17 +79,19 @@ function formatOutcome(night: NightForecast, formatter: TimeFormatter): Omit<Nig
           outcome.requiredKp === null ? 'oval too far away' : `needs Kp ${outcome.requiredKp}`,
         ),
       };
-    case 'unknown':
+    case 'unknown': {
+      const headline = `No forecast ${gapTexts[0]}`;
+      const requiredKpSentence = formatRequiredKpSentence(outcome.requiredKp);
+      const gapSuffix = formatGapSuffix(gapTexts.slice(1));
       return {
         chance: 'unknown',
-        headline: gapTexts[0],
-        detail: [
-          ...gapSentences.slice(1),
-          ...(isWholeNight(forecastGaps[0]) ? [] : ['Unlikely in the hours that are forecast.']),
-          formatRequiredKpSentence(outcome.requiredKp),
-        ].join(' '),
-        summary: gapTexts[0],
+        headline,
+        detail: isWholeNight(forecastGaps[0])
+          ? requiredKpSentence
+          : `Unlikely in the hours that are forecast${gapSuffix}. ${requiredKpSentence}`,
+        summary: headline,
       };
+    }
   }
 }
 
@@ -122,11 +121,14 @@ function isWholeNight({ startMs, endMs }: ForecastGap): boolean {
   return startMs === null && endMs === null;
 }
 
-function formatForecastGap({ startMs, endMs }: ForecastGap, formatter: TimeFormatter): string {
-  if (startMs === null) {
-    return endMs === null ? 'No forecast yet' : `No forecast before ${formatter.formatTime(endMs)}`;
-  }
+/** The words after "No forecast". */
+function formatGapTimes({ startMs, endMs }: ForecastGap, formatter: TimeFormatter): string {
+  if (startMs === null) return endMs === null ? 'yet' : `before ${formatter.formatTime(endMs)}`;
   return endMs === null
-    ? `No forecast after ${formatter.formatTime(startMs)}`
-    : `No forecast for ${formatter.formatTimeRange(startMs, endMs)}`;
+    ? `after ${formatter.formatTime(startMs)}`
+    : `for ${formatter.formatTimeRange(startMs, endMs)}`;
+}
+
+function formatGapSuffix(gapTexts: string[]): string {
+  return gapTexts.length === 0 ? '' : `; there is no forecast ${gapTexts.join(' or ')}`;
 }

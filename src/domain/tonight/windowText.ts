@@ -34,34 +34,37 @@ export function formatLookDirection({ isOverhead, azimuthDeg }: LookDirection): 
   return isOverhead ? 'overhead' : formatCardinalDirection(azimuthDeg);
 }
 
-/** For example "Look low in the north for a faint glow." */
-export function formatLookSentence({ chance, direction, strength }: ViewingAdvice): string {
+/** For example "Look low in the north for a faint glow". */
+export function formatLookClause({ chance, direction, strength }: ViewingAdvice): string {
   // Any greater strength means bright aurora within 4°, which stands high wherever the peak is.
   const isLow = strength === 'faint' && direction.elevationDeg < MAX_LOW_ELEVATION_DEG;
   const directionText = `${isLow ? 'low in the ' : ''}${formatLookDirection(direction)}`;
   return chance === 'low'
-    ? `Look ${directionText}: a camera may catch it.`
-    : `Look ${directionText}${STRENGTH_SUFFIXES[strength]}.`;
+    ? `Look ${directionText}: a camera may catch it`
+    : `Look ${directionText}${STRENGTH_SUFFIXES[strength]}`;
 }
 
-/** What the window's times and strength leave unsaid; usually nothing. */
-export function formatBrightnessSentences(
+/**
+ * Continues `formatLookClause` with what the window's times and strength omit; usually empty.
+ * A window with an `earlyOnset` is always strong, so "which" follows "a strong display".
+ */
+export function formatBrightnessSuffix(
   { isTwilight, earlyOnset }: ViewingWindow,
   formatter: TimeFormatter,
-): string[] {
-  if (isTwilight) return ['Twilight will dim it.'];
-  if (!earlyOnset) return [];
-  if (earlyOnset.isNow) return ['It may already be showing.'];
-  return [`It may start as early as ${formatter.formatTime(earlyOnset.timeMs)}.`];
+): string {
+  if (isTwilight) return ', though twilight will dim the view';
+  if (!earlyOnset) return '';
+  if (earlyOnset.isNow) return ', which may already be showing';
+  return `, which may start as early as ${formatter.formatTime(earlyOnset.timeMs)}`;
 }
 
-/** For example "A bright Moon sets at 23:40." */
-export function formatMoonSentence(moonlight: Moonlight | null, formatter: TimeFormatter): string {
-  if (!moonlight) return 'The Moon is down.';
+/** For example "A bright Moon sets at 23:40". */
+export function formatMoonClause(moonlight: Moonlight | null, formatter: TimeFormatter): string {
+  if (!moonlight) return 'The Moon is down';
   const eventsText = moonlight.events
     .map(({ kind, timeMs }) => `${kind}s at ${formatter.formatTime(timeMs)}`)
     .join(' and ');
-  return `${formatMoonSubject(moonlight.illuminatedFraction)} ${eventsText || 'is up'}.`;
+  return `${formatMoonSubject(moonlight.illuminatedFraction)} ${eventsText || 'is up'}`;
 }
 
 function formatMoonSubject(illuminatedFraction: number): string {
