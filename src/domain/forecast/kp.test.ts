@@ -6,12 +6,15 @@ import { HOUR_MS } from '../time/duration';
 test.each([
   [0, 0],
   [4.33, 0],
+  [4.6, 0],
+  [14 / 3, 1],
   [4.67, 1],
   [5.33, 1],
   [5.67, 2],
   [6.67, 3],
   [7.67, 4],
   [8.67, 4],
+  [8.9, 4],
   [9, 5],
 ])('Kp %d is storm level %d', (kp, expectedLevel) => {
   expect(getStormLevel(kp)).toBe(expectedLevel);

@@ -9,8 +9,11 @@ export const MAX_KP = 9;
 const STORM_LEVEL_MIN_THIRDS = [14, 17, 20, 23, 27];
 export const MIN_STORM_KP = STORM_LEVEL_MIN_THIRDS[0] / 3;
 
+/** A third is written with two decimals, as 4.66 or 4.67. */
+const KP_TOLERANCE = 0.01;
+
 export function getStormLevel(kp: number): StormLevel {
-  const thirds = Math.round(kp * 3);
+  const thirds = (kp + KP_TOLERANCE) * 3;
   return STORM_LEVEL_MIN_THIRDS.filter((minThirds) => thirds >= minThirds).length as StormLevel;
 }
 
