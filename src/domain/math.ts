@@ -11,3 +11,10 @@ export function lerp(start: number, end: number, fraction: number): number {
 export function modulo(value: number, modulus: number): number {
   return ((value % modulus) + modulus) % modulus;
 }
+
+/** Throws a RangeError that names the first of `parameters` that is NaN or infinite. */
+export function assertFiniteNumbers(parameters: Record<string, number>): void {
+  for (const [name, value] of Object.entries(parameters)) {
+    if (!Number.isFinite(value)) throw new RangeError(`${name} must be finite, but is ${value}`);
+  }
+}

@@ -105,3 +105,7 @@ describe('findNextRiseSetEvent', () => {
     expect(findNextRiseSetEvent(body, position, NOW_MS)).toEqual(expected ?? null);
   });
 });
+
+test('a latitude of NaN throws instead of giving no event', () => {
+  expect(() => findRiseSetEvents('sun', { lat: NaN, lon: 0 }, 0, 1)).toThrow('lat must be finite');
+});

@@ -6,6 +6,7 @@ import { MIN_SUN_ELEVATION_DEG } from './twilight';
 import { findZeroCrossings } from './zeroCrossings';
 import { toRadians } from '../geo/angles';
 import type { GeoPosition } from '../geo/position';
+import { assertFiniteNumbers } from '../math';
 import { DAY_MS } from '../time/duration';
 
 export interface RiseSetEvent {
@@ -57,6 +58,7 @@ export function findRiseSetEvents(
   startMs: number,
   endMs: number,
 ): RiseSetEvent[] {
+  assertFiniteNumbers({ lat: position.lat, lon: position.lon, startMs, endMs });
   const range = { startMs, endMs };
   const track = createGroundTrack(target, range);
   const horizonDeg = getHorizonElevation(target);

@@ -13,6 +13,7 @@ import {
   subtractVectors,
   type Vector,
 } from '../geo/vector';
+import { assertFiniteNumbers } from '../math';
 
 const { minLat, latStep, rowCount, lonStep, columnCount, offsetScale } = CGM_GRID;
 
@@ -59,6 +60,7 @@ export function convertFromCgmPosition(cgmPosition: CgmPosition, epochYear: numb
 
 /** CGM coordinates at 110 km. Within 30° of the magnetic equator they are only approximate. */
 export function convertToCgmPosition(position: GeoPosition, epochYear: number): CgmPosition {
+  assertFiniteNumbers({ lat: position.lat, lon: position.lon, epochYear });
   const { axes } = getMagneticEpoch(epochYear);
   const target = convertToUnitVector(position);
   let estimate = target;

@@ -44,3 +44,11 @@ test.each([
 ])('the chance in %s is %s', (_name, expected, position, time, kp) => {
   expect(getAuroraChance(position, Date.parse(time), kp)).toBe(expected);
 });
+
+test.each([
+  ['lat', { lat: NaN, lon: 19 }, 0, 3],
+  ['timeMs', TROMSO, NaN, 3],
+  ['kp', TROMSO, 0, NaN],
+])('a %s of NaN throws instead of giving no chance', (name, position, timeMs, kp) => {
+  expect(() => getAuroraChance(position, timeMs, kp)).toThrow(`${name} must be finite, but is NaN`);
+});

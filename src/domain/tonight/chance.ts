@@ -8,6 +8,7 @@ import { convertToCgmPosition } from '../magnetic/cgm';
 import type { CgmPosition } from '../magnetic/dipole';
 import { getEpochYear } from '../magnetic/epoch';
 import { getMagneticLocalTime, getSunMagneticLongitude } from '../magnetic/magneticLocalTime';
+import { assertFiniteNumbers } from '../math';
 
 /** In ascending order. */
 export const AURORA_CHANCES = ['none', 'low', 'fair', 'high'] as const;
@@ -38,6 +39,7 @@ export function isTooBrightForAurora(sunElevationDeg: number): boolean {
 
 /** The chance of seeing aurora under a clear sky, with the magnetic field of that date. */
 export function getAuroraChance(position: GeoPosition, timeMs: number, kp: number): AuroraChance {
+  assertFiniteNumbers({ timeMs, kp });
   const [conditions] = computeViewingConditions(position, [timeMs]);
   return estimateAurora(conditions, kp).chance;
 }
