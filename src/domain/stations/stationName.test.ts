@@ -4,6 +4,11 @@ test('a name loses outer, repeated and invisible spaces', () => {
   expect(normalizeStationName('\u200b Camp\u00a0\n A ')).toBe('Camp A');
 });
 
+test('a megabyte of combining marks is refused', () => {
+  const name = normalizeStationName(`a${'\u0301\u0316'.repeat(250_000)}`);
+  expect(validateStationName(name, [])).toBe('Name must be 40 characters or fewer');
+});
+
 test('an empty name is refused', () => {
   expect(validateStationName('', [])).toBe('Name is required');
 });

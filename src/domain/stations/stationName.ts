@@ -7,11 +7,12 @@ const MAX_NAME_CODE_UNITS = MAX_NAME_LENGTH * 16;
 
 /** Trims `text`, collapses its white space and drops invisible characters that pasting brings. */
 export function normalizeStationName(text: string): string {
-  return text
+  const name = text
     .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g, '')
     .replace(/\s+/g, ' ')
-    .trim()
-    .normalize();
+    .trim();
+  // `normalize` takes quadratic time on a run of combining marks.
+  return name.length > MAX_NAME_CODE_UNITS ? name : name.normalize();
 }
 
 /** The message for the user, or undefined when the normalized `name` is valid. */
