@@ -10,17 +10,21 @@ export interface AngleParts {
   values: number[];
 }
 
+/** Full-width ASCII, except the comma, which is a separator and never a decimal mark. */
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF0B\uFF0D-\uFF5E]/g;
+
 /** Applied in order to upper-case text. */
 const REPLACEMENTS: [RegExp, string][] = [
-  [/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, ''],
-  [/[\u2010-\u2015\u2212\uFF0D]/g, '-'],
+  [/[\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, ''],
+  [/[\u2010-\u2015\u2212]/g, '-'],
   [/\uFF0C/g, ', '],
-  [/[º˚]|DEG(REES?)?/g, '°'],
+  [/[º˚*]|DEG(REES?)?/g, '°'],
   [/[′‘’´`ʹʼ]/g, "'"],
   [/[″“”ʺ]|''/g, '"'],
   [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, '$1$2$3$4'],
   [/LAT(ITUDE)?\s*[:=]?/g, 'LAT '],
   [/(LON(G(ITUDE)?)?|LNG)\s*[:=]?/g, 'LON '],
+  [/^\s*GEO:/, ''],
   [/[\s()[\]{}]+/g, ' '],
   [/^ |[ ,;]+$/g, ''],
 ];
@@ -41,7 +45,7 @@ const ANGLE_PATTERN = /^(LAT|LON)? ?([NSEW])? ?([+-])? ?(.*?) ?([NSEW])?$/;
 export function normalizeAngleText(text: string): string {
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.toUpperCase(),
+    text.replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC')).toUpperCase(),
   );
 }
 
