@@ -3,7 +3,13 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime } from './renderApp';
+import { createStations, TROMSO } from './fixtures';
+import { advanceTime, attachGlContext, renderApp } from './renderApp';
+
+export async function openGlobe(locations = [TROMSO], options = {}) {
+  await renderApp({ stored: { stations: createStations(...locations) }, ...options });
+  return attachGlContext();
+}
 
 export async function drawFrames() {
   await advanceTime(100);

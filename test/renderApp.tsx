@@ -74,3 +74,8 @@ export async function attachGlContext() {
   await advanceTime(500);
   return gl;
 }
+
+/** React creates new props for an element each time that its parent renders. */
+export function getRenderedProps(component) {
+  return screen.UNSAFE_getByType(component).props;
+}
