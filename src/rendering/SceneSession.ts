@@ -76,7 +76,7 @@ export class SceneSession<Input, View extends SceneView<Input>> {
     return needsNextFrame;
   }
 
-  /** expo-gl's `isContextLost` is always false, but its destroyed context answers no query. */
+  /** expo-gl's `isContextLost` is always false, but queries on a destroyed context return nothing. */
   isContextLost(): boolean {
     const gl = this.surface.renderer.getContext();
     return !gl.getParameter(gl.VERSION);

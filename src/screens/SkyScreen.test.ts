@@ -57,13 +57,13 @@ describe('heading', () => {
     expect(screen.UNSAFE_getByType(CompassDial).props).toBe(props);
   });
 
-  test('gives way to the north-up notice without a sensor', async () => {
+  test('is replaced by the north-up notice without a sensor', async () => {
     const motionSensor = new FakeMotionSensor({ isPresent: false });
     await openSkyTab(TROMSO, { services: { motionSensor } });
     expect(screen.getByText(NORTH_UP_NOTICE)).toBeOnTheScreen();
   });
 
-  test('gives way to the north-up notice when the sensor never emits', async () => {
+  test('is replaced by the north-up notice when the sensor never emits', async () => {
     await openSkyTab(TROMSO);
     await advanceTime(2000);
     expect(screen.getByText(NORTH_UP_NOTICE)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import type { SunMoonDay } from './sunMoonDay';
 import { MINUTE_MS, type TimeRange } from '../time/duration';
 import type { TimeFormatter } from '../time/timeFormatter';
 
-export interface DarknessText {
+interface DarknessText {
   /** For example "Until 06:40" and "and from 21:15". A line may break between two parts. */
   headlineParts: string[];
   /** The total, or the reason that there are no such hours. */

@@ -10,7 +10,7 @@ import { HOUR_MS, type TimeRange } from '../time/duration';
 const NODE_STEP_MS = 3 * HOUR_MS;
 
 /** The subpoint of a target as a function of time. Its longitude is not wrapped. */
-export type GroundTrack = (timeMs: number) => GeoPosition;
+type GroundTrack = (timeMs: number) => GeoPosition;
 
 /** The position on Earth that has `target` in its zenith. */
 export function getSubpoint(target: SkyTarget, timeMs: number): GeoPosition {

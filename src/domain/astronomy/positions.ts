@@ -20,7 +20,7 @@ import { getVectorLength, scaleVector, subtractVectors, type Vector } from '../g
 /** Far enough for a fixed target to show no parallax. */
 const FIXED_TARGET_DISTANCE_KM = 1e13;
 
-export interface BodyEphemeris extends EquatorialPosition {
+interface BodyEphemeris extends EquatorialPosition {
   distanceKm: number;
   magnitude: number;
 }

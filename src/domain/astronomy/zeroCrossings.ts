@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS, type TimeRange } from '../time/duration';
 /** A body that rises and sets within one step clears the horizon by less than 0.01°. */
 const SCAN_STEP_MS = 10 * MINUTE_MS;
 
-export interface ZeroCrossing {
+interface ZeroCrossing {
   timeMs: number;
   isAscending: boolean;
 }

@@ -11,7 +11,7 @@ const AMBIGUOUS_TEXT_ERROR =
   'One coordinate or two? Write one as 69.5 or 69° 30′, two as 69.0, 18.0';
 
 /** One coordinate, both for a pair, or only an `error` for the user. */
-export interface ParsedCoordinates extends Partial<GeoPosition> {
+interface ParsedCoordinates extends Partial<GeoPosition> {
   error?: string;
 }
 

@@ -7,7 +7,7 @@ import { clamp, lerp } from '../math';
 const LAST_YEAR = CGM_GRID.firstYear + (gridEpochs.length - 1) * CGM_GRID.yearStep;
 
 /** The field of one year: its dipole frame, and offsets in the layout of `CGM_GRID`. */
-export interface MagneticEpoch {
+interface MagneticEpoch {
   axes: DipoleAxes;
   offsets: number[];
 }

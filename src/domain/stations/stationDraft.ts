@@ -15,10 +15,10 @@ const COORDINATE_FRACTION_DIGITS = 5;
 /** In the order of the form. */
 export const DRAFT_FIELDS = ['lat', 'lon', 'name'] as const;
 export type DraftField = (typeof DRAFT_FIELDS)[number];
-export type DraftErrors = Partial<Record<DraftField, string>>;
+type DraftErrors = Partial<Record<DraftField, string>>;
 
 /** The state of the editor. Each field holds its text as typed. */
-export interface StationDraft extends Record<DraftField, string> {
+interface StationDraft extends Record<DraftField, string> {
   id: string;
   notify: boolean;
   /** The site that last filled the coordinate fields. It applies until their values change. */

@@ -29,22 +29,23 @@ export function createTimeFormatter(
   deviceTimeZone: string,
 ): TimeFormatter {
   const timePattern = clock === '24h' ? 'HH:mm' : 'h:mm\u00a0A';
-  const format = (timeMs: number, pattern: string) => moment.tz(timeMs, timeZone).format(pattern);
+  const formatWithPattern = (timeMs: number, pattern: string) =>
+    moment.tz(timeMs, timeZone).format(pattern);
 
   return {
     timeZone,
-    formatTime: (timeMs) => format(timeMs, timePattern),
+    formatTime: (timeMs) => formatWithPattern(timeMs, timePattern),
     formatTimeRange: (startMs, endMs) =>
-      `${format(startMs, timePattern)}–${format(endMs, timePattern)}`,
-    formatHour: (timeMs) => format(timeMs, clock === '24h' ? 'HH' : 'h\u00a0A'),
-    formatWeekday: (timeMs) => format(timeMs, 'dddd'),
-    formatDate: (timeMs) => format(timeMs, 'ddd D MMM'),
-    formatDateWithYear: (timeMs) => format(timeMs, 'D MMM YYYY'),
-    formatDateTime: (timeMs) => format(timeMs, `ddd D MMM, ${timePattern}`),
+      `${formatWithPattern(startMs, timePattern)}–${formatWithPattern(endMs, timePattern)}`,
+    formatHour: (timeMs) => formatWithPattern(timeMs, clock === '24h' ? 'HH' : 'h\u00a0A'),
+    formatWeekday: (timeMs) => formatWithPattern(timeMs, 'dddd'),
+    formatDate: (timeMs) => formatWithPattern(timeMs, 'ddd D MMM'),
+    formatDateWithYear: (timeMs) => formatWithPattern(timeMs, 'D MMM YYYY'),
+    formatDateTime: (timeMs) => formatWithPattern(timeMs, `ddd D MMM, ${timePattern}`),
     formatZoneName: (timeMs) => {
-      const offset = format(timeMs, 'Z');
+      const offset = formatWithPattern(timeMs, 'Z');
       if (offset === moment.tz(timeMs, deviceTimeZone).format('Z')) return null;
-      const abbreviation = format(timeMs, 'z');
+      const abbreviation = formatWithPattern(timeMs, 'z');
       return /^[A-Z]/.test(abbreviation) ? abbreviation : `UTC${offset}`;
     },
   };

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectSettings } from '@/state/settings';
 import { saveStation, selectStations } from '@/state/stations';
 
-/** Stations saved while alerts were off are muted, so most users meet this on turning alerts on. */
+/** Stations saved while alerts were off are muted, so this is common on turning alerts on. */
 export function MutedStationsBanner() {
   const dispatch = useAppDispatch();
   const isMuted = useAppSelector(selectAreAlertsMuted);

@@ -27,11 +27,11 @@ const CANDIDATE_ANGLES_DEG = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150
 const CANDIDATE_GAPS = [1, 14, 28, 42, 56];
 
 /** Labels stay upright while the dial turns, so each reserves the circle that it sweeps. */
-export interface PlotCircle extends PlotPoint {
+interface PlotCircle extends PlotPoint {
   radius: number;
 }
 
-export interface DialLabel extends PlotCircle {
+interface DialLabel extends PlotCircle {
   title: string;
   /** Absent for an elevation ring. */
   value?: string;

@@ -11,7 +11,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { OrbitCamera } from './OrbitCamera';
 import type { GlobeScene } from './useGlobeScene';
 
-/** Fingers turn a little in every pinch. */
+/** A smaller rotation is ignored, because every pinch includes some. */
 const MIN_ROTATION_RAD = 0.2;
 
 export function useGlobeGestures(

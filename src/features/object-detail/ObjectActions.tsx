@@ -19,7 +19,7 @@ export function ObjectActions({ object, link }: ObjectActionsProps) {
   const navigation = useNavigation();
   const observer = useAppSelector(selectObserver);
   const { openUrl } = useLinks();
-  // Returns to an open Sky View, or else replaces this screen, so the two never pile up.
+  // Returns to an open Sky View, or else replaces this screen, so the stack does not grow.
   const openSkyView = () => navigation.dispatch(StackActions.popTo('SkyView', { object }));
 
   return (

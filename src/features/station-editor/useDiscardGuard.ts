@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** While `isDirty`, holds back any navigation that would close the screen until it is confirmed. */
+/** While `isDirty`, blocks any navigation that would close the screen until it is confirmed. */
 export function useDiscardGuard(isDirty: boolean) {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);

@@ -51,7 +51,7 @@ export function useStationForm({ stationId, position }: StackParamList['StationE
 
   const setIsChecked = (field: DraftField, isChecked: boolean) =>
     setCheckedFields((current) => ({ ...current, [field]: isChecked }));
-  const checkIfFilled = (field: DraftField) => {
+  const validateFieldIfFilled = (field: DraftField) => {
     if (draft[field] !== '') setIsChecked(field, true);
   };
   const getVisibleError = (field: DraftField) => (checkedFields[field] ? errors[field] : undefined);
@@ -65,7 +65,7 @@ export function useStationForm({ stationId, position }: StackParamList['StationE
       setDraft((current) => setCoordinateText(current, axis, text));
     },
     onBlur: () => {
-      checkIfFilled(axis);
+      validateFieldIfFilled(axis);
       setDraft((current) => splitPair(current, axis));
     },
   });
@@ -77,7 +77,7 @@ export function useStationForm({ stationId, position }: StackParamList['StationE
       setIsChecked('name', false);
       setDraft((current) => ({ ...current, name }));
     },
-    onBlur: () => checkIfFilled('name'),
+    onBlur: () => validateFieldIfFilled('name'),
   };
 
   return {

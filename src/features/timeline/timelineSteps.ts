@@ -14,7 +14,7 @@ export function getStepOffsetMs(stepIndex: number): number {
     : SHORT_TERM_MS + (stepIndex - SHORT_STEP_COUNT) * HOUR_MS;
 }
 
-/** Offsets count from the nearest quarter hour, so that a selected time does not creep. */
+/** Offsets count from the nearest quarter hour, so that a selected time does not drift. */
 export function getTimelineOriginMs(nowMs: number): number {
   return Math.round(nowMs / SHORT_STEP_MS) * SHORT_STEP_MS;
 }

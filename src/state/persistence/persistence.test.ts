@@ -31,7 +31,7 @@ test('units and clock default to those of the locale', async () => {
   expect(selectSettings(store.getState())).toMatchObject({ units: 'imperial', clock: '12h' });
 });
 
-test('an invalid setting costs no other setting', async () => {
+test('an invalid setting discards no other setting', async () => {
   const store = await loadStoreFrom(
     new FakeStorage({ settings: { stormThreshold: 9, clock: '12h' } }),
   );
@@ -41,7 +41,7 @@ test('an invalid setting costs no other setting', async () => {
 describe('an invalid station', () => {
   const stations = createStations(TROMSO, { name: 'Damaged', lat: 95 }, HOBART);
 
-  test('costs no other station', async () => {
+  test('discards no other station', async () => {
     const store = await loadStoreFrom(new FakeStorage({ stations }));
     expect(selectStations(store.getState())).toEqual([stations[0], stations[2]]);
   });

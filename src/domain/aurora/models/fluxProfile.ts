@@ -17,7 +17,7 @@ export const PROFILE_LATITUDES: readonly number[] = Array.from(
   (_, index) => MIN_LAT + index * LAT_STEP,
 );
 
-export interface FluxPeak {
+interface FluxPeak {
   index: number;
   lat: number;
   flux: number;

@@ -38,7 +38,7 @@ const EMISSION_STYLES: EmissionStyle[] = [
     getOpacity: (layers, hasChance) =>
       layers[model] ? (hasChance ? 1 : 0.4) / Math.sqrt(getEnabledModels(layers).length) : 0,
   })),
-  // The chance rests on this band, so the picture agrees with the words whichever models are on.
+  // The chance derives from this band, so the scene matches the text whichever models are on.
   {
     model: 'zhangPaxton',
     color: 'aurora',

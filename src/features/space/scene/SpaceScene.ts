@@ -58,7 +58,7 @@ const LAYER_DEFINITIONS: readonly LayerDefinition[] = [
 interface LayerSlot extends LayerDefinition {
   layer?: SpaceLayer;
   appliedInput?: SpaceInput;
-  labelledTargets: SpaceTarget[];
+  labeledTargets: SpaceTarget[];
 }
 
 /** What the Globe shows off the ground. A layer is created and updated only while it is visible. */
@@ -66,7 +66,7 @@ export class SpaceScene {
   readonly object = new Group();
   private readonly slots = LAYER_DEFINITIONS.map((definition): LayerSlot => ({
     ...definition,
-    labelledTargets: [],
+    labeledTargets: [],
   }));
   private fadeProgress = 0;
   private lastFrame: SpaceFrame | null = null;
@@ -96,7 +96,7 @@ export class SpaceScene {
     this.lastFrame = frame;
 
     for (const slot of this.slots) this.prepareLayer(slot, frame);
-    const targets = this.slots.flatMap((slot) => slot.labelledTargets);
+    const targets = this.slots.flatMap((slot) => slot.labeledTargets);
     return createLabels(targets, this.camera, viewport);
   }
 
@@ -106,7 +106,7 @@ export class SpaceScene {
     if (!frame) return [];
     const targets = this.slots
       .filter((slot) => slot.isVisible(frame))
-      .flatMap(({ layer, labelledTargets }) => layer?.listTargets?.(frame) ?? labelledTargets);
+      .flatMap(({ layer, labeledTargets }) => layer?.listTargets?.(frame) ?? labeledTargets);
     return projectTargets(targets, this.camera, frame.viewport);
   }
 
@@ -120,7 +120,7 @@ export class SpaceScene {
   private prepareLayer(slot: LayerSlot, frame: SpaceFrame): void {
     const isVisible = slot.isVisible(frame);
     if (slot.layer) slot.layer.object.visible = isVisible;
-    slot.labelledTargets = [];
+    slot.labeledTargets = [];
     if (!isVisible) return;
 
     if (!slot.layer) {
@@ -129,6 +129,6 @@ export class SpaceScene {
     }
     if (slot.appliedInput !== frame.input) slot.layer.update?.(frame.input);
     slot.appliedInput = frame.input;
-    slot.labelledTargets = slot.layer.prepareFrame(frame);
+    slot.labeledTargets = slot.layer.prepareFrame(frame);
   }
 }

@@ -35,7 +35,7 @@ function createPresentation(satellites: readonly Satellite[]) {
   const listIndices = (styleName: keyof typeof STYLES) =>
     [...styles.keys()].filter((index) => styles[index] === STYLES[styleName]);
   return {
-    labelledIndices: [...listIndices('featured'), ...listIndices('high').slice(-HIGH_LABEL_COUNT)],
+    labeledIndices: [...listIndices('featured'), ...listIndices('high').slice(-HIGH_LABEL_COUNT)],
     opacities: Float32Array.from(styles, (style) => style.orbitOpacity),
     radii: Float32Array.from(styles, (style) => style.markerRadius),
   };
@@ -94,14 +94,14 @@ export function createSatellitesLayer(context: RenderContext): SpaceLayer {
       // The markers converge with distance, and at full strength would merge.
       const strength = Math.min(1, Math.sqrt(SPACE_VIEW_DISTANCE / frame.camera.position.length()));
       uOpacity.value = frame.fadeFraction * strength;
-      return createTargets(presentation.labelledIndices, frame);
+      return createTargets(presentation.labeledIndices, frame);
     },
     listTargets(frame) {
-      const labelledTargets = createTargets(presentation.labelledIndices, frame);
+      const labeledTargets = createTargets(presentation.labeledIndices, frame);
       const otherTargets = createTargets([...satellites.keys()], frame).filter((target) =>
-        labelledTargets.every((labelledTarget) => areSeparate(target, labelledTarget)),
+        labeledTargets.every((labeledTarget) => areSeparate(target, labeledTarget)),
       );
-      return [...labelledTargets, ...otherTargets];
+      return [...labeledTargets, ...otherTargets];
     },
   };
 }
