@@ -13,13 +13,11 @@ use std::sync::Arc;
 
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
-use axum::http::header;
 use axum::middleware::{from_fn, from_fn_with_state};
 use chrono::{DateTime, Utc};
 use sea_orm::DatabaseConnection;
 use tokio::sync::watch;
 use tower_http::compression::CompressionLayer;
-use tower_http::cors::CorsLayer;
 use utoipa::openapi::security::{HttpAuthScheme, HttpBuilder, SecurityScheme};
 use utoipa::openapi::{ComponentsBuilder, InfoBuilder, OpenApi, OpenApiBuilder};
 use utoipa_axum::router::OpenApiRouter;
@@ -43,14 +41,6 @@ pub struct AppState {
 
 /// The router must be served with `ConnectInfo<SocketAddr>`, which the rate limit reads.
 pub fn build_router(state: AppState) -> Router {
-    // Any origin is safe, because no request is authorized by a cookie. The wildcard for request
-    // headers does not cover `Authorization`, so they are listed.
-    let cors = CorsLayer::permissive().allow_headers([
-        header::AUTHORIZATION,
-        header::CONTENT_TYPE,
-        header::IF_NONE_MATCH,
-    ]);
-
     Router::from(build_routes())
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches the path"))
         .method_not_allowed_fallback(async || {
@@ -60,7 +50,6 @@ pub fn build_router(state: AppState) -> Router {
         .layer(from_fn(middleware::enforce_timeout))
         .layer(from_fn_with_state(state.rate_limiter.clone(), rate_limit::enforce_rate_limit))
         .layer(CompressionLayer::new())
-        .layer(cors)
         .layer(from_fn(middleware::log_request))
         .with_state(state)
 }

@@ -2,7 +2,6 @@
 
 use std::process::Command;
 
-use reqwest::Method;
 use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::TcpStream;
 
@@ -67,12 +66,10 @@ async fn a_body_that_never_arrives_times_out() {
 }
 
 #[tokio::test]
-async fn a_preflight_allows_the_authorization_header() {
+async fn no_cross_origin_access_is_granted() {
     let app = TestApp::start().await;
-    let request = app.api.build_request(Method::OPTIONS, "/registration");
-    let response = request.send().await.unwrap();
-    let allowed_headers = &response.headers()["access-control-allow-headers"];
-    assert!(allowed_headers.to_str().unwrap().contains("authorization"));
+    let response = app.api.get_with_header("/health", "origin", "https://example.org").await;
+    assert_eq!(response.headers().get("access-control-allow-origin"), None);
 }
 
 #[tokio::test]

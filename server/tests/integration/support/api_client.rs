@@ -20,7 +20,7 @@ impl ApiClient {
         Self { client, base_url }
     }
 
-    pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
+    fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
         self.client.request(method, format!("{}{path}", self.base_url))
     }
 
