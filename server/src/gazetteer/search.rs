@@ -9,12 +9,16 @@ const MAX_RESULT_COUNT: usize = 10;
 impl Gazetteer {
     /// Returns the best matches first. A query is the start of a name, optionally followed by a
     /// region or country. Punctuation is ignored, so every word boundary is tried as the separator.
+    /// A query that matches no name is tried as a region or country alone, such as `svalbard`.
     pub fn search_places(&self, query: &str) -> Vec<Place> {
         let words = normalize_words(query);
         let mut best_matches = BestMatches::default();
         for name_word_count in 1..=words.len() {
             let (name_words, area_words) = words.split_at(name_word_count);
             self.collect_matches(&name_words.concat(), area_words, &mut best_matches);
+        }
+        if best_matches.0.is_empty() && !words.is_empty() {
+            self.collect_matches("", &words, &mut best_matches);
         }
         best_matches.0.iter().map(|best_match| self.get_place(best_match.place_index)).collect()
     }
@@ -26,6 +30,9 @@ impl Gazetteer {
         }
         let is_area_matched: Vec<bool> =
             self.areas.iter().map(|area| area.matches_words(area_words)).collect();
+        if !is_area_matched.contains(&true) {
+            return;
+        }
         let query_bonus = if area_words.is_empty() { WHOLE_QUERY_BONUS } else { 0 };
 
         for entry in entries {

@@ -56,6 +56,7 @@ async fn another_name_finds_the_place() {
         ("München", "Munich, Bavaria"),
         ("Sodankylae", "Sodankylä, Lapland"),
         ("Мурманск", "Murmansk, Murmansk"),
+        ("st petersburg", "Saint Petersburg, St.-Petersburg"),
         ("ft mcmurray", "Fort McMurray, Alberta"),
         ("tekapo", "Lake Tekapo, Canterbury"),
     ])
@@ -68,8 +69,19 @@ async fn a_region_or_country_selects_among_equal_names() {
         (" tromso, norway", "Tromsø, Troms og Finnmark"),
         ("churchill, victoria", "Churchill, Victoria"),
         ("London, ON", "London, Ontario"),
+        ("fairbanks ak", "Fairbanks, Alaska"),
         ("paris tx usa", "Paris, Texas"),
         ("vik ísland", "Vík í Mýrdal, South"),
+    ])
+    .await;
+}
+
+#[tokio::test]
+async fn a_region_or_country_alone_finds_its_main_place() {
+    assert_first_results(&[
+        ("svalbard", "Longyearbyen, Svalbard"),
+        ("Iceland", "Reykjavík, Capital Region"),
+        ("lapland, finland", "Rovaniemi, Lapland"),
     ])
     .await;
 }
