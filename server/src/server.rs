@@ -15,6 +15,7 @@ use tracing::{error, info, warn};
 use crate::alerts::AlertDispatcher;
 use crate::api::{self, AppState, ClientRateLimiter};
 use crate::config::Config;
+use crate::database::registration_writer::RegistrationWriter;
 use crate::forecast::ForecastPoller;
 use crate::gazetteer::Gazetteer;
 use crate::push::PushSender;
@@ -24,7 +25,7 @@ use crate::{database, jobs};
 /// Long enough for a batch of pushes in which every request times out.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(25);
 
-/// The server's parts, connected to each other but not yet running.
+/// The server's parts, connected to each other, before the listener and the periodic jobs start.
 pub struct Components {
     pub state: AppState,
     pub poller: ForecastPoller,
@@ -49,6 +50,7 @@ impl Components {
         Ok(Self {
             state: AppState {
                 database: database.clone(),
+                registration_writer: RegistrationWriter::spawn(database.clone()),
                 gazetteer,
                 enabled_providers: sender.list_enabled_providers().into(),
                 forecast_fetched_at: poller.subscribe_to_fetch_time(),

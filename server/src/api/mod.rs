@@ -25,6 +25,7 @@ use utoipa_axum::routes;
 
 use self::error::{ApiError, ErrorCode};
 pub use self::rate_limit::ClientRateLimiter;
+use crate::database::registration_writer::RegistrationWriter;
 use crate::gazetteer::Gazetteer;
 use crate::push::PushProvider;
 
@@ -33,6 +34,7 @@ const MAX_BODY_BYTES: usize = 16 * 1024;
 #[derive(Clone)]
 pub struct AppState {
     pub database: DatabaseConnection,
+    pub registration_writer: RegistrationWriter,
     pub gazetteer: Arc<Gazetteer>,
     pub enabled_providers: Arc<[PushProvider]>,
     pub forecast_fetched_at: watch::Receiver<Option<DateTime<Utc>>>,

@@ -2,7 +2,6 @@
 
 use axum::extract::State;
 use axum::http::StatusCode;
-use chrono::Utc;
 use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -122,7 +121,7 @@ pub async fn put_registration(
         threshold: request.threshold,
         stations: stations.map(StationPosition::round_coordinates).collect(),
     };
-    registrations::save_registration(&state.database, &registration, Utc::now()).await?;
+    state.registration_writer.save_registration(registration).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

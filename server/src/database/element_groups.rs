@@ -4,7 +4,7 @@ use chrono::{DateTime, Utc};
 use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
-    ActiveModelTrait, ColumnTrait, Condition, DatabaseConnection, DbErr, EntityTrait, QuerySelect,
+    ColumnTrait, Condition, DatabaseConnection, DbErr, EntityTrait, QueryFilter, QuerySelect,
 };
 
 use super::entities::element_group::{ActiveModel, Column, Entity, TleList};
@@ -59,12 +59,11 @@ pub async fn save_tles(
     fetched_at: DateTime<Utc>,
 ) -> Result<(), DbErr> {
     let row = ActiveModel {
-        name: Set(group_name.to_owned()),
         fetched_at: Set(Some(fetched_at)),
         tles: Set(TleList(tles)),
         ..Default::default()
     };
-    row.update(database).await?;
+    Entity::update_many().set(row).filter(Column::Name.eq(group_name)).exec(database).await?;
     Ok(())
 }
 

@@ -1,8 +1,12 @@
 //! SQLite access through SeaORM. Nothing in this module knows about HTTP.
+//!
+//! Outside a transaction, write without `RETURNING`, which `ActiveModel::insert` and `update` add:
+//! the driver stops at the returned row and discards the error of a failed commit.
 
 pub mod element_groups;
 pub mod entities;
 pub mod notified_bins;
+pub mod registration_writer;
 pub mod registrations;
 
 use std::path::Path;
@@ -19,6 +23,9 @@ use crate::migrations::Migrator;
 
 /// The alert rule reads bins that started up to 10 hours ago.
 const NOTIFIED_BIN_RETENTION: TimeDelta = TimeDelta::days(1);
+/// 40 MB of write-ahead log. SQLite's default of 1,000 pages blocks writes on `fsync` after every
+/// few hundred registrations.
+const CHECKPOINT_PAGE_COUNT: u32 = 10_000;
 
 /// Opens or creates the database file and applies pending migrations.
 pub async fn open_database(path: &Path) -> anyhow::Result<DatabaseConnection> {
@@ -36,6 +43,7 @@ pub async fn open_database(path: &Path) -> anyhow::Result<DatabaseConnection> {
                 .journal_mode(SqliteJournalMode::Wal)
                 .synchronous(SqliteSynchronous::Normal)
                 .pragma("secure_delete", "on")
+                .pragma("wal_autocheckpoint", CHECKPOINT_PAGE_COUNT.to_string())
         },
     );
     let database = Database::connect(options).await?;

@@ -5,7 +5,7 @@ use std::collections::{BTreeMap, HashMap};
 use chrono::{DateTime, Utc};
 use sea_orm::sea_query::{Expr, ExprTrait, OnConflict};
 use sea_orm::{
-    ColumnTrait, Condition, ConnectionTrait, DbErr, EntityTrait, JoinType, QueryFilter,
+    ColumnTrait, Condition, ConnectionTrait, DbErr, EntityTrait, JoinType, QueryFilter, QueryOrder,
     QuerySelect, RelationTrait,
 };
 
@@ -14,8 +14,8 @@ use super::entities::registration;
 
 /// Keeps an insert under SQLite's limit of 32,766 bind variables.
 const INSERT_CHUNK_SIZE: usize = 1000;
-/// Registration ids per delete. API requests get the database connection between the chunks.
-const DELETE_CHUNK_SIZE: i64 = 10_000;
+/// Rows that one delete examines. API requests get the database connection between the chunks.
+const DELETE_CHUNK_SIZE: u64 = 10_000;
 
 /// One device's recorded storm level, by the start of the bin.
 pub type RecordedLevels = BTreeMap<DateTime<Utc>, u8>;
@@ -86,15 +86,30 @@ pub async fn delete_bins_before(
     connection: &impl ConnectionTrait,
     cutoff: DateTime<Utc>,
 ) -> Result<(), DbErr> {
-    let max_id_query = Entity::find().select_only().expr(Column::RegistrationId.max());
-    let max_id: Option<i64> = max_id_query.into_tuple().one(connection).await?.flatten();
-    for chunk_index in 0..=max_id.unwrap_or(0) / DELETE_CHUNK_SIZE {
-        let first_id = chunk_index * DELETE_CHUNK_SIZE;
+    let mut after_id = 0;
+    while after_id < i64::MAX {
+        let last_id = find_chunk_end(connection, after_id).await?.unwrap_or(i64::MAX);
         Entity::delete_many()
-            .filter(Column::RegistrationId.between(first_id, first_id + DELETE_CHUNK_SIZE - 1))
+            .filter(Column::RegistrationId.between(after_id + 1, last_id))
             .filter(Column::BinStart.lt(cutoff))
             .exec(connection)
             .await?;
+        after_id = last_id;
     }
     Ok(())
+}
+
+/// Returns `None` for the last chunk. Chunks are counted in rows because registration ids are
+/// sparse: an upsert consumes an id even when it updates.
+async fn find_chunk_end(
+    connection: &impl ConnectionTrait,
+    after_id: i64,
+) -> Result<Option<i64>, DbErr> {
+    let bin = Entity::find()
+        .filter(Column::RegistrationId.gt(after_id))
+        .order_by_asc(Column::RegistrationId)
+        .offset(DELETE_CHUNK_SIZE)
+        .one(connection)
+        .await?;
+    Ok(bin.map(|bin| bin.registration_id))
 }

@@ -5,7 +5,7 @@ use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
     ColumnTrait, Condition, ConnectionTrait, DatabaseConnection, DbErr, EntityTrait, QueryFilter,
-    QueryOrder, QuerySelect, QueryTrait, SqlErr,
+    QueryOrder, QuerySelect, QueryTrait,
 };
 use uuid::Uuid;
 
@@ -23,23 +23,8 @@ pub struct RecipientFilter {
     pub now: DateTime<Utc>,
 }
 
+/// If another device id holds the token, replaces that row and keeps its notified bins.
 pub async fn save_registration(
-    database: &DatabaseConnection,
-    registration: &Registration,
-    now: DateTime<Utc>,
-) -> Result<(), DbErr> {
-    match upsert_registration(database, registration, now).await {
-        Ok(_) => Ok(()),
-        // The upsert resolves a conflict on `device_id`, so the violated constraint is on `token`.
-        Err(error) if matches!(error.sql_err(), Some(SqlErr::UniqueConstraintViolation(_))) => {
-            transfer_token(database, registration, now).await
-        }
-        Err(error) => Err(error),
-    }
-}
-
-/// Replaces the row that holds the registration's token, and keeps that row's notified bins.
-async fn transfer_token(
     database: &DatabaseConnection,
     registration: &Registration,
     now: DateTime<Utc>,
@@ -47,23 +32,29 @@ async fn transfer_token(
     let token = &registration.address.token;
     let transaction = begin_write_transaction(database).await?;
     let mut bins = notified_bins::list_bins_by_token(&transaction, token).await?;
-    Entity::delete_many().filter(Column::Token.eq(token)).exec(&transaction).await?;
+    Entity::delete_many()
+        .filter(Column::Token.eq(token))
+        .filter(Column::DeviceId.ne(registration.device_id))
+        .exec(&transaction)
+        .await?;
 
-    let registration_id = upsert_registration(&transaction, registration, now).await?;
+    upsert_registrations(&transaction, vec![registration], now).await?;
+    let row = Entity::find().filter(Column::Token.eq(token)).require_one(&transaction).await?;
     for bin in &mut bins {
-        bin.registration_id = registration_id;
+        bin.registration_id = row.id;
     }
     notified_bins::record_bins(&transaction, &bins).await?;
     transaction.commit().await
 }
 
-/// Returns the `id` of the inserted or updated row.
-async fn upsert_registration(
+/// Writes every registration in one statement. Fails, and writes none, if another device id holds
+/// one of the tokens.
+pub async fn upsert_registrations(
     connection: &impl ConnectionTrait,
-    registration: &Registration,
+    registrations: Vec<&Registration>,
     now: DateTime<Utc>,
-) -> Result<i64, DbErr> {
-    let row = ActiveModel {
+) -> Result<(), DbErr> {
+    let rows = registrations.into_iter().map(|registration| ActiveModel {
         device_id: Set(registration.device_id),
         provider: Set(registration.address.provider),
         token: Set(registration.address.token.clone()),
@@ -71,7 +62,7 @@ async fn upsert_registration(
         stations: Set(StationList(registration.stations.clone())),
         registered_at: Set(now),
         ..Default::default()
-    };
+    });
     let on_conflict = OnConflict::column(Column::DeviceId)
         .update_columns([
             Column::Provider,
@@ -81,9 +72,8 @@ async fn upsert_registration(
             Column::RegisteredAt,
         ])
         .to_owned();
-    let saved_row =
-        Entity::insert(row).on_conflict(on_conflict).exec_with_returning(connection).await?;
-    Ok(saved_row.id)
+    Entity::insert_many(rows).on_conflict(on_conflict).exec_without_returning(connection).await?;
+    Ok(())
 }
 
 /// The foreign key deletes the device's notified bins too.
