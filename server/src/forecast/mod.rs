@@ -9,6 +9,8 @@ use chrono::{DateTime, TimeDelta, Utc};
 pub use self::poller::ForecastPoller;
 
 const BIN_DURATION: TimeDelta = TimeDelta::hours(3);
+/// A third is written with two decimals, as 4.66 or 4.67.
+const KP_TOLERANCE: f64 = 0.01;
 
 /// The planetary K index of one three-hour interval.
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -30,7 +32,7 @@ impl KpBin {
     /// The level on NOAA's G scale, or 0 below G1. Kp comes in thirds, and G1 to G4 each start one
     /// third below their integer: G1 at 5− (4.67).
     pub fn storm_level(&self) -> u8 {
-        match (self.kp * 3.0).round() as u8 {
+        match ((self.kp + KP_TOLERANCE) * 3.0) as u8 {
             ..=13 => 0,
             14..=16 => 1,
             17..=19 => 2,
@@ -51,5 +53,11 @@ mod tests {
         let bins = build_bins("2027-01-10 00:00", &kp_values);
         let levels: Vec<_> = bins.iter().map(|bin| bin.storm_level()).collect();
         assert_eq!(levels, [0, 0, 1, 1, 2, 2, 3, 3, 4, 4, 5]);
+    }
+
+    #[test]
+    fn kp_between_thirds_does_not_reach_the_next_level() {
+        let bins = build_bins("2027-01-10 00:00", &[4.5, 8.9]);
+        assert_eq!([bins[0].storm_level(), bins[1].storm_level()], [0, 4]);
     }
 }
