@@ -25,8 +25,9 @@ export class TestServer {
   async start(): Promise<void> {
     await assertPortsAreFree({ server: TEST_PORTS.server }, LOOPBACK_ADDRESS);
     this.serverProcess = startServerProcess(this.environment);
+    // /tles answers 503 until the first download, and the app does not retry it at once.
     await expect(async () => {
-      expect((await fetch(`${this.url}/health`)).status).toBe(200);
+      expect((await fetch(`${this.url}/tles`)).status).toBe(200);
     }).toPass({ intervals: [100], timeout: 60_000 });
   }
 
