@@ -100,11 +100,6 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
-    files: ['e2e/**'],
-    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
-  },
-  {
     files: ['src/services/clock.ts'],
     rules: { 'no-restricted-properties': ['error', ...missingHermesProperties] },
   },
