@@ -135,6 +135,20 @@ describe('satellites', () => {
     expect(findLabelAnchor(sky, tle.name) !== undefined).toBe(expected);
   });
 
+  test('a tracked satellite stays in a narrow view as the clock runs', async () => {
+    let nowMs = Date.parse('2014-01-23T06:26:58Z');
+    const satellites = createSatellites([ISS_TLE], nowMs);
+    const selection = { kind: 'satellite', satellite: satellites[0] };
+    const sky = await trackObject(
+      '',
+      { observer: BLUFFTON, timeMs: nowMs, isLive: true, satellites, selection },
+      { clock: { getTimeMs: () => nowMs } },
+    );
+    nowMs += 25_000;
+    await zoomTo(sky, 2);
+    expect(sky.session.view.pickAtCenter().kind).toBe('satellite');
+  });
+
   test('with the layer off, no satellite is picked', async () => {
     const view = await trackStation({ ...DEFAULT_SETTINGS.layers, satellites: false });
     expect(view.pickAtCenter().kind).not.toBe('satellite');

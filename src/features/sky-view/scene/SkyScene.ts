@@ -22,6 +22,7 @@ import { pickLaserTarget, pickObject } from './pickSelection';
 import { getSelectionMarker, SELECTION_RING_RADIUS, type SelectionMarker } from './selectionMarker';
 import { createLabelLister, listAnchorRects } from './skyLabels';
 import type { SkyFrame, SkyInput, SkyLayer } from './types';
+import { getViewRadiusRad } from './visibility';
 import { createAtmosphereLayer } from '../layers/atmosphereLayer';
 import { createAuroraLayer } from '../layers/auroraLayer';
 import { createBodiesLayer } from '../layers/bodiesLayer';
@@ -104,7 +105,7 @@ export class SkyScene implements SceneView<SkyInput> {
     this.viewport = frame.viewport;
     this.updateCamera();
 
-    const skyFrame = this.createSkyFrame(positions);
+    const skyFrame = this.createSkyFrame(this.ephemeris, positions);
     this.skyFrame = skyFrame;
     for (const layer of this.layers) layer.update(skyFrame);
     this.updateOverlays(skyFrame);
@@ -148,11 +149,16 @@ export class SkyScene implements SceneView<SkyInput> {
     camera.updateMatrixWorld();
   }
 
-  private createSkyFrame(positions: SkyPositions): SkyFrame {
-    const { skyCamera, getLightingElevation } = this.bindings;
+  private createSkyFrame(ephemeris: SkyEphemeris, positions: SkyPositions): SkyFrame {
+    const { skyCamera, clock, getLightingElevation } = this.bindings;
     const { fieldOfViewDeg, elevationDeg } = skyCamera;
     const lighting = getSkyLighting(getLightingElevation());
     const viewDirection = convertToWorldDirection(skyCamera);
+    const starView = {
+      direction: rotateVector(invertRotation(positions.j2000ToWorld), viewDirection),
+      fieldOfViewDeg,
+      aspectRatio: this.camera.aspect,
+    };
     return {
       ...positions,
       lighting,
@@ -160,11 +166,12 @@ export class SkyScene implements SceneView<SkyInput> {
       limitingMagnitude:
         Math.max(getLimitingMagnitude(fieldOfViewDeg), NAKED_EYE_MAGNITUDE) -
         lighting.magnitudeLoss,
-      starView: {
-        direction: rotateVector(invertRotation(positions.j2000ToWorld), viewDirection),
-        fieldOfViewDeg,
-        aspectRatio: this.camera.aspect,
-      },
+      starView,
+      satellites: ephemeris.listSatellitesNear(
+        viewDirection,
+        getViewRadiusRad(starView),
+        clock.getTimeMs(),
+      ),
       radiansPerPoint: skyCamera.getRadiansPerPoint(),
       groundTransparency: MathUtils.smoothstep(-elevationDeg / fieldOfViewDeg, -0.06, 0.04),
       projectDirection: (direction) => projectToScreen(direction, this.camera, this.viewport),

@@ -26,10 +26,13 @@ export function isSatelliteProminent({ satellite, isSunlit }: SatelliteSighting)
   return isSunlit && isInLowOrbit(satellite);
 }
 
+/** The angle from the center of the screen to its corners. */
+export function getViewRadiusRad({ fieldOfViewDeg, aspectRatio }: SkyFrame['starView']): number {
+  return Math.atan(Math.tan(toRadians(fieldOfViewDeg / 2)) * Math.hypot(1, aspectRatio));
+}
+
 /** A fast test of whether a J2000 unit vector is within the cone around the screen's corners. */
 export function createViewTest({ starView }: SkyFrame): (j2000Direction: Vector) => boolean {
-  const cornerTangent =
-    Math.tan(toRadians(starView.fieldOfViewDeg / 2)) * Math.hypot(1, starView.aspectRatio);
-  const minCosine = Math.cos(Math.atan(cornerTangent));
+  const minCosine = Math.cos(getViewRadiusRad(starView));
   return (j2000Direction) => getDotProduct(j2000Direction, starView.direction) > minCosine;
 }
