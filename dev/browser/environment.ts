@@ -16,6 +16,12 @@ import { version } from '../../package.json';
 import type { DevEnvironment } from '../environment';
 import { DEV_PORTS } from '../ports';
 
+// The slider's web implementation measures its left edge only after a resize. Without one, its thumb
+// is offset from the pointer.
+window.addEventListener('pointerdown', () => window.dispatchEvent(new Event('resize')), {
+  capture: true,
+});
+
 const upstreamUrl = `http://${window.location.hostname}:${DEV_PORTS.upstream}`;
 
 export const environment: DevEnvironment = {

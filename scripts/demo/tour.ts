@@ -40,8 +40,6 @@ async function recordGlobe(page: Page, recorder: Recorder) {
 
 async function recordTimeSlider(page: Page, recorder: Recorder) {
   await setCaption(page, 'Slide ahead to watch a storm arrive');
-  // The slider's web implementation measures its left edge only after a resize.
-  await page.evaluate(() => dispatchEvent(new Event('resize')));
   const { y } = await getCenter(page.getByRole('slider', { name: 'Forecast time' }));
   await recorder.recordGesture(2.8, createDrag({ x: 38, y }, 72, 0));
   await recorder.recordMotion(0.3);
