@@ -34,7 +34,8 @@ async function runExpo({ expoArgs, isLive }: DevOptions): Promise<number> {
   const args = ['start', 'dev', '--dev-client', '--port', String(DEV_PORTS.metro), ...expoArgs];
   const expo = spawn('expo', args, {
     cwd: PROJECT_ROOT,
-    env: { ...process.env, EXPO_PUBLIC_DEV_LIVE: isLive ? '1' : '' },
+    // Ovalis uses none of Expo's hosted services, so its CLI needs no internet.
+    env: { EXPO_OFFLINE: '1', ...process.env, EXPO_PUBLIC_DEV_LIVE: isLive ? '1' : '' },
     stdio: 'inherit',
     shell: process.platform === 'win32',
   });
